@@ -1,0 +1,18 @@
+import { sql } from 'drizzle-orm';
+import { timestamp, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+
+export const idColumn = () => uuid().primaryKey().defaultRandom();
+
+/**
+ * Millisecond precision makes a value survive a round trip through `Date`.
+ * There is no default: every time comes from the injected clock.
+ */
+export const instantColumn = () =>
+  timestamp({ withTimezone: true, precision: 3 });
+
+// Constraints are DDL and take no bind parameters, so the bounds are inlined.
+export const isBetween = (column: AnyPgColumn, min: number, max: number) =>
+  sql`${column} between ${sql.raw(`${min} and ${max}`)}`;
+
+export const hasLength = (column: AnyPgColumn, min: number, max: number) =>
+  sql`char_length(${column}) between ${sql.raw(`${min} and ${max}`)}`;
