@@ -1,0 +1,46 @@
+import { setTimeout } from 'node:timers/promises';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+// Shorter than the app's request timeout, so that the app receives the 503.
+const CONNECTION_TIMEOUT_MS = 8000;
+const IDLE_POLL_INTERVAL_MS = 10;
+
+export function createPool(databaseUrl: string, size: number, logger: Logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    // Idle connections stay open, with their prepared statements, for the next burst.
+    min: size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    application_name: 'bellslip',
+  });
+  const acquiredClients = new Set<pg.PoolClient>();
+
+  pool.on('acquire', client => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', client => {
+    // An 'error' event without a listener would crash the process.
+    client.on('error', err => logger.warn({ err }, 'database connection lost'));
+    // The Socket.IO adapter, and Drizzle when BEGIN fails, never release a
+    // closed connection, which would occupy its pool slot forever.
+    client.on('end', () => {
+      if (acquiredClients.has(client)) {
+        client.release(true);
+        client.release = () => undefined;
+      }
+    });
+  });
+  // The pool repeats an idle client's error, which is logged above.
+  pool.on('error', () => undefined);
+  return pool;
+}
+
+/** Waits for queued queries first, because `pool.end` abandons them. */
+export async function closePool(pool: pg.Pool) {
+  while (pool.waitingCount > 0 || pool.idleCount < pool.totalCount) {
+    await setTimeout(IDLE_POLL_INTERVAL_MS);
+  }
+  await pool.end();
+}

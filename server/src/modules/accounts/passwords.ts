@@ -1,0 +1,23 @@
+import { hash, verify } from '@node-rs/argon2';
+
+// OWASP's recommended Argon2id parameters: 19 MiB, 2 iterations, 1 lane.
+const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+// Keyboards differ in how they compose accented letters.
+const normalizePassword = (password: string) => password.normalize('NFKC');
+
+export function hashPassword(password: string) {
+  return hash(normalizePassword(password), ARGON2_OPTIONS);
+}
+
+/** Takes as long without a `passwordHash`, so timing does not reveal which emails exist. */
+export async function verifyPassword(
+  passwordHash: string | undefined,
+  password: string,
+) {
+  if (passwordHash === undefined) {
+    await hashPassword(password);
+    return false;
+  }
+  return verify(passwordHash, normalizePassword(password));
+}

@@ -1,0 +1,38 @@
+import { and, eq, exists, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { orgMembers, resetCodes, users } from '../../db/schema/index.ts';
+import { createInvalidTokenError } from '../../http/authentication.ts';
+
+export async function findUserByEmail(db: Database, email: string) {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
+export async function getUser(db: Database, userId: string) {
+  const orgIds = db
+    .select({ orgId: orgMembers.orgId })
+    .from(orgMembers)
+    .where(eq(orgMembers.userId, userId))
+    .orderBy(orgMembers.joinSequence);
+  const savedResetCode = db
+    .select({ userId: resetCodes.userId })
+    .from(resetCodes)
+    .where(and(eq(resetCodes.userId, userId), eq(resetCodes.source, 'saved')));
+  const [user] = await db
+    .select({
+      id: users.id,
+      role: users.role,
+      displayName: users.displayName,
+      email: users.email,
+      createdAt: users.createdAt,
+      orgIds: sql<string[]>`array${orgIds}`,
+      hasSavedResetCode: exists(savedResetCode).mapWith(Boolean),
+    })
+    .from(users)
+    .where(eq(users.id, userId));
+  if (!user) {
+    // The account was deleted after this request was authenticated.
+    throw createInvalidTokenError();
+  }
+  return user;
+}

@@ -1,0 +1,9 @@
+import type { Route } from './http/route.ts';
+import { accountRoutes } from './modules/accounts/routes.ts';
+import { healthRoutes } from './modules/health/routes.ts';
+
+export const routes: Route[] = [
+  // Express matches in this order.
+  ...healthRoutes,
+  ...accountRoutes,
+];
