@@ -1,0 +1,28 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import { getLocales } from 'react-native-localize';
+import type { AppServices } from '../AppServices';
+import { getApiUrl } from './apiUrl';
+import { haptics } from './haptics';
+import { NativeDatePicker } from './NativeDatePicker';
+import { createNetworkStatus } from './networkStatus';
+import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
+
+export function createNativeServices(): AppServices {
+  const apiUrl = getApiUrl();
+  return {
+    apiUrl,
+    secureStorage,
+    storage: createAsyncStorage('bellslip'),
+    networkStatus: createNetworkStatus(apiUrl),
+    getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
+    shareSheet,
+    haptics,
+    DatePicker: NativeDatePicker,
+  };
+}
