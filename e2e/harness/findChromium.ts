@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { settings } from '../../scripts/support/settings';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath =
+    settings.chromiumPath ||
+    EXECUTABLE_NAMES.flatMap(name =>
+      directories.map(directory => path.join(directory, name)),
+    ).find(existsSync);
+
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH in .env.',
+    );
+  }
+  return executablePath;
+}

@@ -1,0 +1,13 @@
+export { expect } from '@playwright/test';
+export {
+  createStudent,
+  createTeacher,
+  generateCredentials,
+  type Account,
+} from './accounts';
+export { createApiClient, queryDatabase } from './api';
+export { capture } from './capture';
+export type { Device } from './device';
+export { test } from './fixtures';
+export { failRequests, holdRequests } from './requests';
+export type { Translate } from './translations';

@@ -1,0 +1,34 @@
+import type { Account } from '../harness';
+
+/** `fields` takes `classId`, and `assessmentId` unless the session is ad hoc. */
+export async function startSession(teacher: Account, fields) {
+  const draft = await teacher.api.post('/sessions', {
+    launchMode: 'sequential',
+    showFeedback: true,
+    ...fields,
+  });
+  return teacher.api.post(`/sessions/${draft.id}/start`);
+}
+
+/** Opens the session's question at `index` and returns its question run. */
+export async function openQuestion(teacher: Account, session, index = 0) {
+  const { items } = await teacher.api.post(
+    `/sessions/${session.id}/question-runs`,
+    { questionIds: [session.questions[index].id] },
+  );
+  return items[0];
+}
+
+export function submitResponse(student: Account, questionRun, answer: string) {
+  return student.api.post(`/question-runs/${questionRun.id}/responses`, {
+    answer,
+  });
+}
+
+export function closeQuestionRun(teacher: Account, questionRun) {
+  return teacher.api.post(`/question-runs/${questionRun.id}/close`);
+}
+
+export function endSession(teacher: Account, session) {
+  return teacher.api.post(`/sessions/${session.id}/end`);
+}
