@@ -23,7 +23,7 @@ export const settings = {
   databaseUrl:
     process.env.DATABASE_URL ||
     'postgres://postgres:postgres@127.0.0.1:5432/bellslip_dev',
-  serverHost: process.env.HOST || '127.0.0.1',
+  serverHost: process.env.HOST || '0.0.0.0',
   serverPort: readPort('PORT', 3000),
   metroPort: readPort('METRO_PORT', 8081),
   previewPort: readPort('PREVIEW_PORT', 5173),
