@@ -21,7 +21,7 @@ const TRANSPORT_IMPORTS = ['axios', 'socket.io-client'].map(name => ({
 
 /** From highest to lowest. A layer imports only from itself and lower layers. */
 const LAYERS = [
-  ['navigation'],
+  ['navigation', 'providers'],
   ['screens'],
   ['components', 'hooks'],
   ['store'],
@@ -31,11 +31,11 @@ const LAYERS = [
 function restrictImports({ paths = [], higherDirectories = [] }) {
   const patterns = [
     {
-      regex: '^(\\.\\.?/)+(dev|e2e|scripts|server)/',
+      group: ['**/dev/**', '**/e2e/**', '**/scripts/**', '**/server/**'],
       message: 'The phone app imports no development or server code.',
     },
     ...higherDirectories.map(directory => ({
-      regex: `^(\\.\\./)+${directory}(/|$)`,
+      group: [`../**/${directory}`],
       message:
         'Imports run one way: navigation, screens, components and hooks, store, services.',
       // Screens and components name their routes with the navigators' types.
