@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+import { Illustration } from './Illustration';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: LucideIcon;
+  badgeIcon?: LucideIcon;
+  title: string;
+  message: string;
+}
+
+/** Centres itself in the free space. The children are the next action. */
+export function EmptyState({
+  icon,
+  badgeIcon = Sparkles,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
+  return (
+    <Column gap="lg" align="center" justify="center" style={styles.container}>
+      <Illustration icon={icon} badgeIcon={badgeIcon} />
+      <Column gap="sm" style={styles.text}>
+        <Text variant="title" role="heading" align="center">
+          {title}
+        </Text>
+        <Text isSecondary align="center">
+          {message}
+        </Text>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: spacing.xxl },
+  text: { width: '100%', maxWidth: 320 },
+});

@@ -1,0 +1,38 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../IconButton';
+import { TextField } from '../TextField';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      icon={Search}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        value !== '' && (
+          <IconButton
+            variant="plain"
+            icon={X}
+            label={t('clearSearch')}
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}
