@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type PropsWithChildren } from 'react';
+import { SheetSlot } from '../components/Sheet/SheetSlot';
+import { SignedInProvider } from '../providers/SignedInProvider';
+import { SignedOutProvider } from '../providers/SignedOutProvider';
+import { useAuthStore } from '../store/authStore';
+import { useTheme } from '../theme';
+import { AuthStack } from './AuthStack';
+import { StudentStack } from './StudentStack';
+import { TeacherStack } from './TeacherStack';
+
+function ThemedNavigationContainer({ children }: PropsWithChildren) {
+  const { colors, isDark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+  return (
+    <NavigationContainer theme={theme}>
+      <SheetSlot>{children}</SheetSlot>
+    </NavigationContainer>
+  );
+}
+
+export function RootNavigator() {
+  const session = useAuthStore(state => state.session);
+  if (!session) {
+    return (
+      <SignedOutProvider>
+        <ThemedNavigationContainer>
+          <AuthStack />
+        </ThemedNavigationContainer>
+      </SignedOutProvider>
+    );
+  }
+  return (
+    <SignedInProvider key={session.token} session={session}>
+      <ThemedNavigationContainer>
+        {session.user.role === 'teacher' ? <TeacherStack /> : <StudentStack />}
+      </ThemedNavigationContainer>
+    </SignedInProvider>
+  );
+}

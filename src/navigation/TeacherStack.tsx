@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { stackOptions } from './navigatorOptions';
+import type { AccountRoutes, TeacherRoutes } from './routes';
+import { TeacherTabs } from './TeacherTabs';
+
+const Stack = createNativeStackNavigator<TeacherRoutes & AccountRoutes>();
+
+export function TeacherStack() {
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="TeacherTabs" component={TeacherTabs} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  CreateAccount: { email?: string } | undefined;
+  ResetPassword: { email?: string } | undefined;
+};
+
+/** Registered in both roles' stacks. */
+export type AccountRoutes = {
+  Privacy: undefined;
+};
+
+export type TeacherTabRoutes = {
+  TeacherHome: undefined;
+  Library: undefined;
+  SharedLibrary: undefined;
+  Account: undefined;
+};
+
+export type TeacherRoutes = {
+  TeacherTabs: NavigatorScreenParams<TeacherTabRoutes> | undefined;
+
+  ClassEditor: { classId: string };
+  Orgs: undefined;
+
+  /** Without `assessmentId`, a new assessment. */
+  AssessmentEditor: { assessmentId?: string };
+
+  LiveSession: { sessionId: string };
+
+  SessionResults: { sessionId: string };
+  ClassAnalytics: { classId: string };
+  StudentProfile: { classId: string; studentId: string };
+};
+
+export type StudentTabRoutes = {
+  StudentHome: undefined;
+  Progress: undefined;
+  Goals: undefined;
+  Account: undefined;
+};
+
+export type StudentRoutes = {
+  StudentTabs: NavigatorScreenParams<StudentTabRoutes> | undefined;
+
+  Answer: { sessionId: string };
+
+  SessionReview: { sessionId: string };
+
+  ResetPermissions: undefined;
+};
+
+type AllRoutes = AuthRoutes & AccountRoutes & TeacherRoutes & StudentRoutes;
+
+export type ScreenProps<Name extends keyof AllRoutes> = NativeStackScreenProps<
+  AllRoutes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AllRoutes {}
+  }
+}

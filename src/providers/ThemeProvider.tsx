@@ -1,0 +1,16 @@
+import type { PropsWithChildren } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { usePreferencesStore } from '../store/preferencesStore';
+import { darkTheme, lightTheme, ThemeContext } from '../theme';
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const systemScheme = useColorScheme();
+  const themeMode = usePreferencesStore(state => state.themeMode);
+  const isDark = (themeMode === 'system' ? systemScheme : themeMode) === 'dark';
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}

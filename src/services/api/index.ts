@@ -1,0 +1,4 @@
+export * from './ApiError';
+export * from './client';
+export * from './generated/limits';
+export type * from './types';
