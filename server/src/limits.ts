@@ -35,7 +35,9 @@ export const limits = {
   maxStudentsPerClass: 300,
   requestBodyMaxBytes: 1024 * 1024,
   tokenIdleDays: 90,
+  resetCodeMaxLength: 60,
   issuedResetCodeMinutes: 15,
+  operatorResetCodeHours: 24,
   sessionMaxHours: 3,
 } as const;
 

@@ -1,13 +1,21 @@
 import { defineRoute } from '../../http/route.ts';
+import { deleteAccount } from './deletion.ts';
+import { exportAccount } from './export.ts';
+import { accountExportSchema } from './exportSchema.ts';
+import { changePassword } from './passwordChange.ts';
+import { recoveryRoutes } from './recoveryRoutes.ts';
 import {
   authResultSchema,
+  changePasswordRequestSchema,
   loginRequestSchema,
+  passwordConfirmationSchema,
+  updateUserRequestSchema,
   registerRequestSchema,
   userSchema,
 } from './schemas.ts';
 import { logInUser, registerUser } from './signIn.ts';
-import { revokeToken } from './tokens.ts';
-import { getUser } from './users.ts';
+import { revokeToken, revokeUserTokens } from './tokens.ts';
+import { getUser, renameUser } from './users.ts';
 
 export const accountRoutes = [
   defineRoute({
@@ -43,6 +51,13 @@ export const accountRoutes = [
     handle: ({ context, user }) => revokeToken(context, user.tokenId),
   }),
   defineRoute({
+    method: 'post',
+    path: '/auth/logout-all',
+    summary: 'Sign out on every device',
+    access: 'user',
+    handle: ({ context, user }) => revokeUserTokens(context, user.id),
+  }),
+  defineRoute({
     method: 'get',
     path: '/me',
     summary: 'Get the signed-in user',
@@ -50,4 +65,41 @@ export const accountRoutes = [
     response: userSchema,
     handle: ({ context, user }) => getUser(context.db, user.id),
   }),
+  defineRoute({
+    method: 'patch',
+    path: '/me',
+    summary: 'Change the display name',
+    access: 'user',
+    body: updateUserRequestSchema,
+    response: userSchema,
+    handle: ({ context, user, body }) =>
+      renameUser(context.db, user.id, body.displayName),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/me/password',
+    summary:
+      'Change the password, which signs out the other devices and voids all reset codes',
+    access: 'user',
+    body: changePasswordRequestSchema,
+    handle: ({ context, user, body }) => changePassword(context, user, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/export',
+    summary: "Download the account's data",
+    access: 'user',
+    response: accountExportSchema,
+    handle: ({ context, user }) => exportAccount(context, user.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/me/delete',
+    summary: 'Delete the account',
+    access: 'user',
+    body: passwordConfirmationSchema,
+    handle: ({ context, user, body }) =>
+      deleteAccount(context, user.id, body.password),
+  }),
+  ...recoveryRoutes,
 ];

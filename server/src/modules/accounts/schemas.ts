@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { userRole } from '../../db/schema/index.ts';
+import { resetCodeSource, userRole } from '../../db/schema/index.ts';
 import {
+  createListSchema,
   createRequiredTextSchema,
   idSchema,
   instantSchema,
@@ -54,5 +55,66 @@ export const loginRequestSchema = z
   .object({ email: emailSchema, password: existingPasswordSchema })
   .meta({ id: 'LoginRequest' });
 
+export const updateUserRequestSchema = z
+  .object({ displayName: displayNameSchema })
+  .meta({ id: 'UpdateUserRequest' });
+
+export const changePasswordRequestSchema = z
+  .object({
+    currentPassword: existingPasswordSchema,
+    newPassword: newPasswordSchema,
+  })
+  .meta({ id: 'ChangePasswordRequest' });
+
+export const passwordConfirmationSchema = z
+  .object({ password: existingPasswordSchema })
+  .meta({ id: 'PasswordConfirmation' });
+
+export const resetPasswordRequestSchema = z
+  .object({
+    email: emailSchema,
+    resetCode: createRequiredTextSchema(limits.resetCodeMaxLength),
+    newPassword: newPasswordSchema,
+  })
+  .meta({ id: 'ResetPasswordRequest' });
+
+export const resetCodeSchema = z
+  .object({ resetCode: z.string(), expiresAt: instantSchema.nullable() })
+  .meta({ id: 'ResetCode' });
+
+export const resetPermissionSchema = z
+  .object({
+    teacherId: idSchema,
+    teacherName: z.string(),
+    isAllowed: z.boolean(),
+  })
+  .meta({ id: 'ResetPermission' });
+
+export const resetPermissionListSchema = createListSchema(
+  'ResetPermissionList',
+  resetPermissionSchema,
+);
+
+export const resetPermissionRequestSchema = z
+  .object({ isAllowed: z.boolean() })
+  .meta({ id: 'ResetPermissionRequest' });
+
+export const passwordResetSchema = z
+  .object({
+    id: idSchema,
+    source: z.enum(resetCodeSource.enumValues).meta({ id: 'ResetCodeSource' }),
+    /** Null unless a teacher whose account still exists issued the code. */
+    issuerName: z.string().nullable(),
+    resetAt: instantSchema,
+  })
+  .meta({ id: 'PasswordReset' });
+
+export const passwordResetListSchema = createListSchema(
+  'PasswordResetList',
+  passwordResetSchema,
+);
+
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;
 export type RegisterRequest = z.infer<typeof registerRequestSchema>;
 export type LoginRequest = z.infer<typeof loginRequestSchema>;

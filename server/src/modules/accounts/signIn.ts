@@ -38,7 +38,7 @@ export async function registerUser(
 }
 
 /** Returns the account if `password` is right. A wrong one counts toward the lockout. */
-export function checkCredentials(
+function checkCredentials(
   { db, rateLimiters }: AppContext,
   { email, password }: LoginRequest,
 ) {

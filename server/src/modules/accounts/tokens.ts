@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { tokens } from '../../db/schema/index.ts';
@@ -21,5 +21,35 @@ export async function issueToken(db: Database, userId: string, now: Date) {
 
 export async function revokeToken(context: AppContext, tokenId: string) {
   await context.db.delete(tokens).where(eq(tokens.id, tokenId));
-  context.publisher.disconnectRoom(getTokenRoom(tokenId));
+  disconnectTokens(context, [{ id: tokenId }]);
+}
+
+/** Returns the deleted tokens; pass them to `disconnectTokens` after the commit. */
+export function deleteUserTokens(
+  db: Database,
+  userId: string,
+  keptTokenId?: string,
+) {
+  return db
+    .delete(tokens)
+    .where(
+      and(
+        eq(tokens.userId, userId),
+        keptTokenId ? ne(tokens.id, keptTokenId) : undefined,
+      ),
+    )
+    .returning({ id: tokens.id });
+}
+
+export function disconnectTokens(
+  { publisher }: AppContext,
+  deletedTokens: { id: string }[],
+) {
+  for (const { id } of deletedTokens) {
+    publisher.disconnectRoom(getTokenRoom(id));
+  }
+}
+
+export async function revokeUserTokens(context: AppContext, userId: string) {
+  disconnectTokens(context, await deleteUserTokens(context.db, userId));
 }

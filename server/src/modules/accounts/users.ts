@@ -36,3 +36,21 @@ export async function getUser(db: Database, userId: string) {
   }
   return user;
 }
+
+export async function renameUser(
+  db: Database,
+  userId: string,
+  displayName: string,
+) {
+  await db.update(users).set({ displayName }).where(eq(users.id, userId));
+  return getUser(db, userId);
+}
+
+/** Serializes the transactions that change one account's credentials or delete it. */
+export async function lockUser(tx: Database, userId: string) {
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+}

@@ -1,0 +1,54 @@
+import { and, eq, inArray, isNull, notExists } from 'drizzle-orm';
+import type { AppContext } from '../../context.ts';
+import type { Database } from '../../db/database.ts';
+import {
+  classes,
+  orgMembers,
+  orgs,
+  standards,
+  users,
+} from '../../db/schema/index.ts';
+import { confirmPassword } from './passwordChange.ts';
+import { deleteUserTokens, disconnectTokens } from './tokens.ts';
+import { getUser, lockUser } from './users.ts';
+
+/** Classes and custom targets outlive their teacher, because students' history refers to them. */
+async function archiveTeacherData(tx: Database, teacherId: string, now: Date) {
+  await tx
+    .update(classes)
+    .set({ archived: true })
+    .where(eq(classes.teacherId, teacherId));
+  await tx
+    .update(standards)
+    .set({ deletedAt: now })
+    .where(and(eq(standards.ownerId, teacherId), isNull(standards.deletedAt)));
+}
+
+async function deleteEmptyOrgs(tx: Database, orgIds: string[]) {
+  const members = tx
+    .select()
+    .from(orgMembers)
+    .where(eq(orgMembers.orgId, orgs.id));
+  await tx
+    .delete(orgs)
+    .where(and(inArray(orgs.id, orgIds), notExists(members)));
+}
+
+/** Foreign keys cascade to everything else that the user owns. */
+export async function deleteAccount(
+  context: AppContext,
+  userId: string,
+  password: string,
+) {
+  await confirmPassword(context, userId, password);
+  const deletedTokens = await context.db.transaction(async tx => {
+    await lockUser(tx, userId);
+    const { orgIds } = await getUser(tx, userId);
+    const userTokens = await deleteUserTokens(tx, userId);
+    await archiveTeacherData(tx, userId, context.clock.now());
+    await tx.delete(users).where(eq(users.id, userId));
+    await deleteEmptyOrgs(tx, orgIds);
+    return userTokens;
+  });
+  disconnectTokens(context, deletedTokens);
+}

@@ -1,0 +1,113 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../clock.ts';
+import { generateCode, normalizeCode } from '../../codes.ts';
+import type { AppContext } from '../../context.ts';
+import type { Database } from '../../db/database.ts';
+import { classes, enrollments, resetCodes } from '../../db/schema/index.ts';
+import { ApiError, createNotFoundError } from '../../http/apiError.ts';
+import { hashSecret } from '../../http/authentication.ts';
+import { limits } from '../../limits.ts';
+import { confirmPassword } from './passwordChange.ts';
+import { hasResetPermission } from './resetPermissions.ts';
+import { findUserByEmail, lockUser } from './users.ts';
+
+const CODE_GROUP_LENGTH = 4;
+
+// A teacher reads the code aloud, so it is short and expires soon.
+const codeSettings = {
+  saved: { groupCount: 4, lifetimeMs: null },
+  teacher: {
+    groupCount: 2,
+    lifetimeMs: limits.issuedResetCodeMinutes * MINUTE_MS,
+  },
+  operator: {
+    groupCount: 4,
+    lifetimeMs: limits.operatorResetCodeHours * HOUR_MS,
+  },
+};
+
+export function hashResetCode(userId: string, resetCode: string) {
+  return hashSecret(`${userId}:${normalizeCode(resetCode)}`);
+}
+
+/** Replaces the user's earlier code from the same source. */
+async function storeResetCode(
+  db: Database,
+  now: Date,
+  userId: string,
+  source: keyof typeof codeSettings,
+  issuerId: string | null = null,
+) {
+  const { groupCount, lifetimeMs } = codeSettings[source];
+  const resetCode = Array.from({ length: groupCount }, () =>
+    generateCode(CODE_GROUP_LENGTH),
+  ).join('-');
+  const expiresAt =
+    lifetimeMs === null ? null : addMilliseconds(now, lifetimeMs);
+  const columns = {
+    codeHash: hashResetCode(userId, resetCode),
+    issuerId,
+    createdAt: now,
+    expiresAt,
+  };
+  await db
+    .insert(resetCodes)
+    .values({ userId, source, ...columns })
+    .onConflictDoUpdate({
+      target: [resetCodes.userId, resetCodes.source],
+      set: columns,
+    });
+  return { resetCode, expiresAt };
+}
+
+export async function issueSavedResetCode(
+  context: AppContext,
+  userId: string,
+  password: string,
+) {
+  await confirmPassword(context, userId, password);
+  return storeResetCode(context.db, context.clock.now(), userId, 'saved');
+}
+
+export function issueTeacherResetCode(
+  { db, clock }: AppContext,
+  teacherId: string,
+  classId: string,
+  studentId: string,
+) {
+  return db.transaction(async tx => {
+    const [enrollment] = await tx
+      .select({ classId: enrollments.classId })
+      .from(enrollments)
+      .innerJoin(classes, eq(classes.id, enrollments.classId))
+      .where(
+        and(
+          eq(classes.id, classId),
+          eq(classes.teacherId, teacherId),
+          eq(enrollments.studentId, studentId),
+          isNull(enrollments.removedAt),
+        ),
+      );
+    if (!enrollment) {
+      throw createNotFoundError('student', studentId);
+    }
+    await lockUser(tx, studentId);
+    if (!(await hasResetPermission(tx, studentId, teacherId))) {
+      throw new ApiError(
+        'resetNotAllowed',
+        `student ${studentId} has not allowed this teacher to issue reset codes`,
+      );
+    }
+    return storeResetCode(tx, clock.now(), studentId, 'teacher', teacherId);
+  });
+}
+
+/** Returns undefined if no account has `email`. */
+export async function issueOperatorResetCode(
+  db: Database,
+  now: Date,
+  email: string,
+) {
+  const user = await findUserByEmail(db, email);
+  return user && storeResetCode(db, now, user.id, 'operator');
+}
