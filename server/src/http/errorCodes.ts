@@ -19,6 +19,13 @@ export const errorStatuses = {
   tooManyAttempts: 429,
 
   // Classes and orgs
+  unknownJoinCode: 404,
+  alreadyJoined: 409,
+  classFull: 409,
+  classArchived: 409,
+  archiveBlockedBySession: 409,
+  unknownInviteCode: 404,
+  notOrgAdmin: 403,
 
   // Standards and assessments
 

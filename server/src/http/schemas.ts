@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { normalizeCode } from '../codes.ts';
+import { limits } from '../limits.ts';
 import { describeIssue } from './validation.ts';
 
 /** Lower case, because ids are also compared as text, as in room names. */
@@ -32,6 +34,11 @@ export function createOptionalTextSchema(maxLength: number) {
     .nullish()
     .transform(value => value || null);
 }
+
+/** A join or invite code as it was typed. */
+export const codeSchema = createRequiredTextSchema(
+  limits.typedCodeMaxLength,
+).transform(normalizeCode);
 
 export function createListSchema<Item extends z.ZodType>(
   id: string,

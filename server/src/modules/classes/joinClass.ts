@@ -60,7 +60,9 @@ function enrollByCode(
         set: { removedAt: null },
       });
     const studentClasses = await listStudentClasses(transaction, studentId);
-    return getFirstRow(studentClasses.filter(({ id }) => id === schoolClass.id));
+    return getFirstRow(
+      studentClasses.filter(({ id }) => id === schoolClass.id),
+    );
   });
 }
 
