@@ -3,6 +3,10 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import { createRateLimiters, type RateLimiters } from './http/rateLimiters.ts';
+import {
+  createTileQueue,
+  type TileQueue,
+} from './modules/responses/tileQueue.ts';
 import type { Publisher } from './realtime/publisher.ts';
 
 interface Dependencies {
@@ -17,6 +21,7 @@ interface Dependencies {
 export interface AppContext extends Dependencies {
   db: Database;
   rateLimiters: RateLimiters;
+  tileQueue: TileQueue;
 }
 
 export function createContext(dependencies: Dependencies): AppContext {
@@ -24,5 +29,6 @@ export function createContext(dependencies: Dependencies): AppContext {
     ...dependencies,
     db: createDatabase(dependencies.pool),
     rateLimiters: createRateLimiters(dependencies.pool),
+    tileQueue: createTileQueue(dependencies),
   };
 }

@@ -6,6 +6,8 @@ import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import { createContext } from './context.ts';
 import { closePool, createPool } from './db/pool.ts';
+import { startDeadlineJob } from './modules/sessions/deadlineJob.ts';
+import { handleSessionSockets } from './modules/sessions/socketHandlers.ts';
 import { connectAdapter } from './realtime/adapter.ts';
 import { createPublisher } from './realtime/publisher.ts';
 import {
@@ -58,13 +60,16 @@ export async function startServer(
   const adapterPool = createPool(databaseUrl, ADAPTER_POOL_SIZE, logger);
   await connectAdapter(io, adapterPool, logger);
   acceptConnections(context, io);
+  handleSessionSockets(context, io);
 
   const httpServer = createServer(createApp(context, trustedProxies));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   io.attach(httpServer);
   const port = await listen(httpServer, host, config.port);
+  const stopDeadlineJob = startDeadlineJob(context);
 
   async function close() {
+    await stopDeadlineJob();
     await drainConnections(httpServer, io);
     await closePool(pool);
     await closePool(adapterPool);

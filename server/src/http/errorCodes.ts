@@ -30,6 +30,16 @@ export const errorStatuses = {
   // Standards and assessments
 
   // Sessions and responses
+  removedFromClass: 404,
+  assessmentEmpty: 409,
+  liveSessionExists: 409,
+  sessionNotLive: 409,
+  sessionStillLive: 409,
+  sessionFull: 409,
+  questionRunClosed: 409,
+  questionUnscored: 409,
+  sourceQuestionMissing: 409,
+  acceptedAnswersFull: 409,
 
   // Analytics and goals
 } as const;
@@ -46,6 +56,8 @@ export const fieldErrorCodes = [
   'tooManyItems',
   'invalidEmail',
   'invalidCharacter',
+  'invalidNumber',
+  'duplicate',
   'invalid',
 ] as const;
 

@@ -77,7 +77,6 @@ export function createRateLimiters(pool: Pool) {
     failedPasswords: createRateLimiter(pool, 'failedPasswords'),
     failedResetCodes: createRateLimiter(pool, 'failedResetCodes'),
     failedJoinCodes: createRateLimiter(pool, 'failedJoinCodes'),
-    answers: createRateLimiter(pool, 'answers'),
     authRequests: createRateLimiter(pool, 'authRequests'),
   };
 }

@@ -6,6 +6,8 @@ import {
 } from './events.ts';
 import type { SocketServer } from './socketServer.ts';
 
+const REMOTE_TIMEOUT_MS = 1000;
+
 /** Reaches the sockets of every server process. Call it after the commit. */
 export function createPublisher(io: SocketServer) {
   return {
@@ -25,6 +27,16 @@ export function createPublisher(io: SocketServer) {
     /** Removes the sockets in `memberRoom` from `rooms`. */
     leaveRooms(memberRoom: string, rooms: string | string[]) {
       io.in(memberRoom).socketsLeave(rooms);
+    },
+
+    /** One entry per socket. While a crashed process is still expected to answer, lists only local sockets. */
+    async listRoomUsers(room: string) {
+      const sockets = await io
+        .in(room)
+        .timeout(REMOTE_TIMEOUT_MS)
+        .fetchSockets()
+        .catch(() => io.local.in(room).fetchSockets());
+      return sockets.map(socket => socket.data.user);
     },
 
     disconnectRoom(room: string) {

@@ -1,0 +1,79 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context.ts';
+import type { Database } from '../../db/database.ts';
+import { assessments, questions } from '../../db/schema/index.ts';
+import { ApiError } from '../../http/apiError.ts';
+import { limits } from '../../limits.ts';
+import { parseAnswer } from '../responses/parseAnswer.ts';
+import { normalizeText } from '../scoring/index.ts';
+import { lockOwnQuestion } from './queries.ts';
+
+/** Locks the assessment, and returns its question if that still takes accepted answers. */
+async function lockSourceQuestion(
+  tx: Database,
+  assessmentId: string,
+  sourceQuestionId: string,
+) {
+  await tx
+    .select({ id: assessments.id })
+    .from(assessments)
+    .where(eq(assessments.id, assessmentId))
+    .for('no key update');
+  const [source] = await tx
+    .select()
+    .from(questions)
+    .where(and(eq(questions.id, sourceQuestionId), eq(questions.type, 'text')));
+  return source;
+}
+
+/** Adds `answer` to the assessment question that a session question was copied from. */
+export function saveAcceptedAnswer(
+  { db, clock }: AppContext,
+  teacherId: string,
+  questionId: string,
+  answer: string,
+) {
+  return db.transaction(async tx => {
+    const { session, question } = await lockOwnQuestion(
+      tx,
+      teacherId,
+      questionId,
+    );
+    const source =
+      session.assessmentId && question.sourceQuestionId
+        ? await lockSourceQuestion(
+            tx,
+            session.assessmentId,
+            question.sourceQuestionId,
+          )
+        : undefined;
+    if (!source?.correctAnswer) {
+      throw new ApiError(
+        'sourceQuestionMissing',
+        `session question ${questionId} has no scored text question in an assessment`,
+      );
+    }
+    const knownAnswers = [source.correctAnswer, ...source.acceptedAnswers];
+    const normalizedAnswer = parseAnswer(source, answer, 'answer');
+    if (knownAnswers.map(normalizeText).includes(normalizedAnswer)) {
+      return;
+    }
+    if (source.acceptedAnswers.length >= limits.maxAcceptedAnswers) {
+      throw new ApiError(
+        'acceptedAnswersFull',
+        `acceptedAnswers has ${source.acceptedAnswers.length} items, which is the maximum`,
+      );
+    }
+    await tx
+      .update(questions)
+      .set({ acceptedAnswers: [...source.acceptedAnswers, answer] })
+      .where(eq(questions.id, source.id));
+    // `updatedAt` must advance, so that an editor holding the old version gets a conflict.
+    await tx
+      .update(assessments)
+      .set({
+        updatedAt: sql`greatest(${clock.now()}, ${assessments.updatedAt} + interval '1 millisecond')`,
+      })
+      .where(eq(assessments.id, source.assessmentId));
+  });
+}
