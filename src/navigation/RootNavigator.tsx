@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren } from 'react';
 import { SheetSlot } from '../components/Sheet/SheetSlot';
+import { useCurrentUser } from '../hooks/contexts';
+import { useCurrentUserSync } from '../hooks/queries/useAccount';
 import { SignedInProvider } from '../providers/SignedInProvider';
 import { SignedOutProvider } from '../providers/SignedOutProvider';
 import { useAuthStore } from '../store/authStore';
@@ -26,6 +28,15 @@ function ThemedNavigationContainer({ children }: PropsWithChildren) {
   );
 }
 
+function SignedInStack() {
+  useCurrentUserSync();
+  return useCurrentUser().role === 'teacher' ? (
+    <TeacherStack />
+  ) : (
+    <StudentStack />
+  );
+}
+
 export function RootNavigator() {
   const session = useAuthStore(state => state.session);
   if (!session) {
@@ -40,7 +51,7 @@ export function RootNavigator() {
   return (
     <SignedInProvider key={session.token} session={session}>
       <ThemedNavigationContainer>
-        {session.user.role === 'teacher' ? <TeacherStack /> : <StudentStack />}
+        <SignedInStack />
       </ThemedNavigationContainer>
     </SignedInProvider>
   );

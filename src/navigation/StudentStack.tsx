@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { PasswordRecoveryScreen } from '../screens/account/PasswordRecoveryScreen';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { stackOptions } from './navigatorOptions';
 import type { AccountRoutes, StudentRoutes } from './routes';
 import { StudentTabs } from './StudentTabs';
@@ -9,6 +11,11 @@ export function StudentStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="StudentTabs" component={StudentTabs} />
+      <Stack.Screen
+        name="PasswordRecovery"
+        component={PasswordRecoveryScreen}
+      />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,6 +9,7 @@ export type AuthRoutes = {
 
 /** Registered in both roles' stacks. */
 export type AccountRoutes = {
+  PasswordRecovery: undefined;
   Privacy: undefined;
 };
 
@@ -48,8 +49,6 @@ export type StudentRoutes = {
   Answer: { sessionId: string };
 
   SessionReview: { sessionId: string };
-
-  ResetPermissions: undefined;
 };
 
 type AllRoutes = AuthRoutes & AccountRoutes & TeacherRoutes & StudentRoutes;

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { Button } from '../../../components/Button';
 import {
   EmailField,
   PasswordField,
@@ -55,6 +56,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
               onSubmitEditing={form.submit}
             />
             <SubmitButton label={t('signIn')} />
+            <Button
+              variant="plain"
+              size="small"
+              label={t('forgotPassword')}
+              onPress={() =>
+                navigation.navigate('ResetPassword', { email: values.email })
+              }
+            />
             <Row gap="xs" justify="center" isWrapping style={styles.footer}>
               <Text isSecondary>{t('newHere')}</Text>
               <Touchable

@@ -1,0 +1,56 @@
+import { useRef } from 'react';
+import { Form } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { PasswordField } from '../../../components/CredentialFields';
+import { Sheet, type SheetProps } from '../../../components/Sheet';
+import { SubmitButton } from '../../../components/SubmitButton';
+import { Text } from '../../../components/Text';
+import { useChangePassword } from '../../../hooks/queries/useAccount';
+import type { Schemas } from '../../../services/api';
+import { showToast } from '../../../store/toastStore';
+import { submitForm } from '../../../utils/validation';
+
+type Values = Schemas['ChangePasswordRequest'];
+
+export function ChangePasswordSheet({
+  isVisible,
+  onClose,
+}: Pick<SheetProps, 'isVisible' | 'onClose'>) {
+  const { t } = useTranslation(['account', 'auth', 'common']);
+  const changePassword = useChangePassword();
+  const newPasswordInput = useRef<TextInput>(null);
+
+  async function savePassword(values: Values) {
+    await changePassword.mutateAsync(values);
+    onClose();
+    showToast({ message: t('password.changed') });
+  }
+
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('password.title')}>
+      <Text isSecondary>{t('password.message')}</Text>
+      <Form<Values> onSubmit={values => submitForm(savePassword(values))}>
+        {({ form }) => (
+          <>
+            <PasswordField
+              name="currentPassword"
+              label={t('password.current')}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => newPasswordInput.current?.focus()}
+            />
+            <PasswordField
+              ref={newPasswordInput}
+              isNew
+              name="newPassword"
+              label={t('auth:newPassword')}
+              onSubmitEditing={form.submit}
+            />
+            <SubmitButton label={t('common:save')} />
+          </>
+        )}
+      </Form>
+    </Sheet>
+  );
+}

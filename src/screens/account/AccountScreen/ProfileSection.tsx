@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import School from 'lucide-react-native/icons/school';
+import { useState } from 'react';
+import { Form } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/Avatar';
+import { DisplayNameField } from '../../../components/CredentialFields/DisplayNameField';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { SubmitButton } from '../../../components/SubmitButton';
+import { useCurrentUser } from '../../../hooks/contexts';
+import { useRenameUser } from '../../../hooks/queries/useAccount';
+import type { Schemas } from '../../../services/api';
+import { useTheme } from '../../../theme';
+import { submitForm } from '../../../utils/validation';
+
+export function ProfileSection() {
+  const { t } = useTranslation(['account', 'common']);
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { displayName, email, role } = useCurrentUser();
+  const renameUser = useRenameUser();
+  const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = () => setIsEditing(false);
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          leading={<Avatar name={displayName} size={56} />}
+          title={displayName}
+          subtitle={`${t(`roles.${role}`)}\n${email}`}
+          spokenLabel={t('profile.spokenLabel', { name: displayName, email })}
+          trailing={<Pencil size={19} color={colors.textSecondary} />}
+          onPress={() => setIsEditing(true)}
+        />
+        {role === 'teacher' && (
+          <ListRow
+            icon={School}
+            title={t('profile.orgs')}
+            onPress={() => navigation.navigate('Orgs')}
+          />
+        )}
+      </ListGroup>
+      <Sheet
+        isVisible={isEditing}
+        onClose={closeSheet}
+        title={t('profile.editName')}
+      >
+        <Form<Schemas['UpdateUserRequest']>
+          initialValues={{ displayName }}
+          onSubmit={values =>
+            submitForm(renameUser.mutateAsync(values).then(closeSheet))
+          }
+        >
+          {({ form }) => (
+            <>
+              <DisplayNameField
+                userRole={role}
+                enterKeyHint="done"
+                onSubmitEditing={form.submit}
+              />
+              <SubmitButton label={t('common:save')} />
+            </>
+          )}
+        </Form>
+      </Sheet>
+    </>
+  );
+}
