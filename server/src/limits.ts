@@ -28,6 +28,7 @@ export const limits = {
   maxChoices: 6,
   minPoints: 1,
   maxPoints: 100,
+  maxTolerance: 1e15,
   minTargetPct: 1,
   maxTargetPct: 100,
   maxQuestionsPerAssessment: 100,

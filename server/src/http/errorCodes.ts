@@ -28,6 +28,9 @@ export const errorStatuses = {
   notOrgAdmin: 403,
 
   // Standards and assessments
+  targetCodeTaken: 409,
+  assessmentConflict: 409,
+  assessmentLive: 409,
 
   // Sessions and responses
   removedFromClass: 404,
@@ -59,6 +62,7 @@ export const fieldErrorCodes = [
   'invalidNumber',
   'duplicate',
   'invalid',
+  'notAChoice',
 ] as const;
 
 export type FieldErrorCode = (typeof fieldErrorCodes)[number];

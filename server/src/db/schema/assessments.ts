@@ -14,7 +14,13 @@ import {
 } from 'drizzle-orm/pg-core';
 import { limits } from '../../limits.ts';
 import { users } from './accounts.ts';
-import { hasLength, idColumn, instantColumn, isBetween } from './columns.ts';
+import {
+  hasLength,
+  idColumn,
+  instantColumn,
+  isBetween,
+  searchTextColumn,
+} from './columns.ts';
 import { orgMembers } from './orgs.ts';
 import { standards } from './standards.ts';
 
@@ -54,6 +60,7 @@ export const assessments = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     title: text().notNull(),
+    searchText: searchTextColumn(sql`title`),
     format: assessmentFormat().notNull(),
     kind: assessmentKind().notNull(),
     shareScope: shareScope().notNull().default('private'),

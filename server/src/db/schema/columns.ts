@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
-import { timestamp, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { sql, type SQL } from 'drizzle-orm';
+import { text, timestamp, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 
 export const idColumn = () => uuid().primaryKey().defaultRandom();
 
@@ -9,6 +9,12 @@ export const idColumn = () => uuid().primaryKey().defaultRandom();
  */
 export const instantColumn = () =>
   timestamp({ withTimezone: true, precision: 3 });
+
+/** `source` in lower case and without accents, for `matchesWords`. */
+export const searchTextColumn = (source: SQL) =>
+  text().generatedAlwaysAs(
+    sql`lower(regexp_replace(normalize(${source}, NFD), '[\\u0300-\\u036f]', '', 'g'))`,
+  );
 
 // Constraints are DDL and take no bind parameters, so the bounds are inlined.
 export const isBetween = (column: AnyPgColumn, min: number, max: number) =>

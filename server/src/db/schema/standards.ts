@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   check,
   index,
+  integer,
   pgEnum,
   pgTable,
   text,
@@ -9,7 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts.ts';
-import { idColumn, instantColumn } from './columns.ts';
+import { idColumn, instantColumn, searchTextColumn } from './columns.ts';
 
 export const standardFramework = pgEnum('standard_framework', [
   'commonCore',
@@ -33,6 +34,11 @@ export const standards = pgTable(
     description: text().notNull(),
     subject: standardSubject(),
     grade: text(),
+    /** The index in the catalog's teaching order. */
+    position: integer(),
+    /** The result of `listCodeKeys`. */
+    codeKeys: text().array().notNull().default([]),
+    searchText: searchTextColumn(sql`code || ' ' || description`),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** A deleted target leaves the pickers; questions, results and goals keep it. */
     deletedAt: instantColumn(),

@@ -1,0 +1,44 @@
+import { and, sql, type Column } from 'drizzle-orm';
+
+const STOP_WORDS = new Set(['a', 'an', 'and', 'grade', 'of', 'the', 'with']);
+
+/** The counterpart of `searchTextColumn`. */
+export function foldText(text: string) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** `fractions` becomes `fraction`, `adding` becomes `add` and `6th` becomes `6`. */
+function removeSuffix(word: string) {
+  return word.replace(
+    /(?<=[a-z]{3})(ing|ies|es|s|y)$|(?<=\d)(st|nd|rd|th)$/,
+    '',
+  );
+}
+
+function listStems(query: string) {
+  const words = foldText(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  const keywords = words.filter(word => !STOP_WORDS.has(word));
+  return (keywords.length > 0 ? keywords : words).map(removeSuffix);
+}
+
+function toPattern(stem: string) {
+  const literal = stem
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    // Phone keyboards type a curly apostrophe, and hardware ones a straight one.
+    .replace(/['\u2019]/g, "['\u2019]");
+  // \m is the start of a word, so that `ratio` does not match `operations`.
+  return /^[a-z\d]/.test(stem) ? `\\m${literal}` : literal;
+}
+
+/** Whether each word of `query` starts a word of the `searchTextColumn`, in any order. */
+export function matchesWords(column: Column, query: string) {
+  const conditions = listStems(query).map(
+    stem => sql`${column} ~ ${toPattern(stem)}`,
+  );
+  return and(...conditions) ?? sql`false`;
+}
