@@ -5,9 +5,12 @@ import {
   classes,
   orgMembers,
   orgs,
+  sessions,
   standards,
   users,
 } from '../../db/schema/index.ts';
+import { endLiveSession } from '../sessions/endService.ts';
+import { listMemberships, notifyUserChanged } from './notifications.ts';
 import { confirmPassword } from './passwordChange.ts';
 import { deleteUserTokens, disconnectTokens } from './tokens.ts';
 import { getUser, lockUser } from './users.ts';
@@ -41,6 +44,7 @@ export async function deleteAccount(
   password: string,
 ) {
   await confirmPassword(context, userId, password);
+  const memberships = await listMemberships(context.db, userId);
   const deletedTokens = await context.db.transaction(async tx => {
     await lockUser(tx, userId);
     const { orgIds } = await getUser(tx, userId);
@@ -51,4 +55,9 @@ export async function deleteAccount(
     return userTokens;
   });
   disconnectTokens(context, deletedTokens);
+  // After the commit, when the classes are archived and no session can start.
+  for (const { classId } of memberships.taughtClasses) {
+    await endLiveSession(context, eq(sessions.classId, classId));
+  }
+  await notifyUserChanged(context, userId, memberships, 'deleted');
 }

@@ -73,7 +73,7 @@ export const accountRoutes = [
     body: updateUserRequestSchema,
     response: userSchema,
     handle: ({ context, user, body }) =>
-      renameUser(context.db, user.id, body.displayName),
+      renameUser(context, user.id, body.displayName),
   }),
   defineRoute({
     method: 'post',

@@ -1,7 +1,9 @@
 import { and, eq, exists, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { orgMembers, resetCodes, users } from '../../db/schema/index.ts';
 import { createInvalidTokenError } from '../../http/authentication.ts';
+import { listMemberships, notifyUserChanged } from './notifications.ts';
 
 export async function findUserByEmail(db: Database, email: string) {
   const [user] = await db.select().from(users).where(eq(users.email, email));
@@ -38,11 +40,14 @@ export async function getUser(db: Database, userId: string) {
 }
 
 export async function renameUser(
-  db: Database,
+  context: AppContext,
   userId: string,
   displayName: string,
 ) {
+  const { db } = context;
+  const memberships = await listMemberships(db, userId);
   await db.update(users).set({ displayName }).where(eq(users.id, userId));
+  await notifyUserChanged(context, userId, memberships, 'renamed');
   return getUser(db, userId);
 }
 
