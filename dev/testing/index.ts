@@ -1,0 +1,2 @@
+export { createErrorResponse } from '../fakes/endpoints';
+export { renderApp } from './renderApp';
