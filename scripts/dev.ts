@@ -1,7 +1,9 @@
 import concurrently from 'concurrently';
+import { demoLogins } from '../dev/demo/logins';
 import { PREVIEW_BASE_PATH } from '../dev/preview/basePath';
 import { createDatabaseIfMissing } from './support/database';
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './support/paths';
+import { runCommand } from './support/runCommand';
 import { runScript } from './support/runScript';
 import { runServerScript } from './support/server';
 import { settings } from './support/settings';
@@ -15,6 +17,7 @@ const serverEnv = {
 async function prepareDatabase(): Promise<void> {
   await createDatabaseIfMissing(settings.databaseUrl);
   await runServerScript('migrate:dev', { env: serverEnv });
+  await runCommand('tsx', ['dev/demo/seed.ts'], { env: serverEnv });
 }
 
 function printSummary(): void {
@@ -23,6 +26,7 @@ Preview  http://127.0.0.1:${settings.previewPort}${PREVIEW_BASE_PATH}  (each tab
 Server   http://127.0.0.1:${settings.serverPort}
 Metro    http://127.0.0.1:${settings.metroPort}
 `);
+  console.table(demoLogins);
 }
 
 async function runProcesses(): Promise<void> {

@@ -1,0 +1,112 @@
+import { setTimeout as wait } from 'node:timers/promises';
+import { io } from 'socket.io-client';
+import { chooseAnswer } from '../chooseAnswer';
+import { getAbility } from '../content/students';
+import { getStudentEmail } from '../logins';
+import type { AnswerOptions } from './answerOptions';
+import { getErrorCode, serverUrl, signIn, type Schemas } from './apiClient';
+
+const MAX_ARRIVAL_DELAY_MS = 4000;
+const MIN_THINKING_MS = 2000;
+const MAX_EXTRA_THINKING_MS = 18_000;
+// Students do better when a question is asked again after discussion.
+const REPEAT_BONUS = 0.2;
+
+const REFETCH_EVENTS = ['questionOpened', 'sessionEnded', 'enrollmentChanged'];
+
+/** Takes part as the app does, and resolves when the session ends or the student is removed. */
+export async function simulateStudent(
+  name: string,
+  sessionId: string,
+  loadAnswerOptions: (questionId: string) => Promise<AnswerOptions>,
+): Promise<void> {
+  await wait(Math.random() * MAX_ARRIVAL_DELAY_MS);
+  const client = await signIn(getStudentEmail(name));
+  const socket = io(serverUrl, {
+    transports: ['websocket'],
+    auth: { token: client.token },
+    forceNew: true,
+  });
+  let isStale = false;
+  let wakeUp = () => {};
+
+  function requestRefetch() {
+    isStale = true;
+    wakeUp();
+  }
+
+  function waitUntilStale(timeoutMs?: number) {
+    return new Promise<void>(resolve => {
+      wakeUp = resolve;
+      if (isStale) {
+        resolve();
+      } else if (timeoutMs) {
+        wait(timeoutMs, undefined, { ref: false }).then(resolve);
+      }
+    });
+  }
+
+  async function answerQuestion({
+    id,
+    questionRun,
+  }: Schemas['StudentQuestion']) {
+    // Squaring makes most students quick and leaves a few stragglers.
+    await waitUntilStale(
+      MIN_THINKING_MS + Math.random() ** 2 * MAX_EXTRA_THINKING_MS,
+    );
+    if (isStale) {
+      return;
+    }
+    const probability =
+      getAbility(name) + (questionRun.runNumber - 1) * REPEAT_BONUS;
+    const answer = chooseAnswer(
+      await loadAnswerOptions(id),
+      probability,
+      Math.random,
+    );
+    await client.post(`/question-runs/${questionRun.id}/responses`, { answer });
+  }
+
+  /** Returns false once there is nothing more to take part in. */
+  async function takeTurn() {
+    isStale = false;
+    const { session, questions } = await client.get<Schemas['StudentSnapshot']>(
+      `/sessions/${sessionId}/student-snapshot`,
+    );
+    if (session.state === 'ended') {
+      return false;
+    }
+    const question = questions.find(
+      ({ questionRun, response }) => questionRun.state === 'open' && !response,
+    );
+    await (question ? answerQuestion(question) : waitUntilStale());
+    return true;
+  }
+
+  async function handleError(error: unknown) {
+    const code = getErrorCode(error);
+    if (
+      code === 'removedFromClass' ||
+      code === 'notFound' ||
+      code === 'invalidToken'
+    ) {
+      return false;
+    }
+    if (code !== 'questionRunClosed') {
+      console.warn(`${name}: ${error}; retrying`);
+      await wait(MIN_THINKING_MS);
+    }
+    return true;
+  }
+
+  socket.on('connect', () =>
+    socket.emit('joinSession', { sessionId }, requestRefetch),
+  );
+  REFETCH_EVENTS.forEach(eventName => socket.on(eventName, requestRefetch));
+  let isTakingPart = true;
+  while (isTakingPart) {
+    isTakingPart = await takeTurn().catch(handleError);
+  }
+  socket.disconnect();
+  await client.post('/auth/logout').catch(handleError);
+}
