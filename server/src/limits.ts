@@ -42,6 +42,9 @@ export const limits = {
   issuedResetCodeMinutes: 15,
   operatorResetCodeHours: 24,
   sessionMaxHours: 3,
+  minMasteryQuestions: 3,
+  recentMasteryQuestions: 5,
+  maxGoalsPerStudent: 100,
 } as const;
 
 export const rateLimits = {

@@ -1,8 +1,10 @@
 import type { Route } from './http/route.ts';
 import { accountRoutes } from './modules/accounts/routes.ts';
+import { analyticsRoutes } from './modules/analytics/routes.ts';
 import { assessmentRoutes } from './modules/assessments/routes.ts';
 import { classRoutes } from './modules/classes/routes.ts';
 import { flagRoutes } from './modules/flags/routes.ts';
+import { goalRoutes } from './modules/goals/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { responseRoutes } from './modules/responses/routes.ts';
 import { sessionQuestionRoutes } from './modules/sessions/questionRoutes.ts';
@@ -20,4 +22,6 @@ export const routes: Route[] = [
   ...flagRoutes,
   ...standardRoutes,
   ...assessmentRoutes,
+  ...analyticsRoutes,
+  ...goalRoutes,
 ];

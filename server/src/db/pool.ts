@@ -15,6 +15,8 @@ export function createPool(databaseUrl: string, size: number, logger: Logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     application_name: 'bellslip',
+    // Compiling an analytics query takes several times as long as running it.
+    options: '-c jit=off',
   });
   const acquiredClients = new Set<pg.PoolClient>();
 

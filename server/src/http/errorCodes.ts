@@ -45,6 +45,7 @@ export const errorStatuses = {
   acceptedAnswersFull: 409,
 
   // Analytics and goals
+  tooManyGoals: 409,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;
@@ -59,6 +60,7 @@ export const fieldErrorCodes = [
   'tooManyItems',
   'invalidEmail',
   'invalidCharacter',
+  'invalidRange',
   'invalidNumber',
   'duplicate',
   'invalid',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cursorSchema } from '../../http/cursor.ts';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -86,14 +87,6 @@ export const copyRequestSchema = z
   .meta({ id: 'AssessmentCopyRequest' });
 
 /** The last item of the previous page, as `<updatedAt in epoch milliseconds>_<id>`. */
-const cursorSchema = z
-  .string()
-  .regex(/^\d{1,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/)
-  .transform(cursor => {
-    const [epochMs, id] = cursor.split('_');
-    return { updatedAt: new Date(Number(epochMs)), id };
-  });
-
 export const assessmentFiltersSchema = z.object({
   query: createTextSchema(limits.searchQueryMaxLength).optional(),
   format: assessmentFormatSchema.optional(),

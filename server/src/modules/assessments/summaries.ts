@@ -16,6 +16,7 @@ import {
   questionStandards,
   standards,
 } from '../../db/schema/index.ts';
+import { formatCursor } from '../../http/cursor.ts';
 import { matchesWords } from '../../db/textSearch.ts';
 import { listStandardsById } from '../standards/queries.ts';
 import { matchesStandard } from '../standards/search.ts';
@@ -96,7 +97,7 @@ export async function listAssessmentSummaries(
         format && eq(assessments.format, format),
         kind && eq(assessments.kind, kind),
         cursor &&
-          sql`(${assessments.updatedAt}, ${assessments.id}) < (${cursor.updatedAt}, ${cursor.id})`,
+          sql`(${assessments.updatedAt}, ${assessments.id}) < (${cursor.instant}, ${cursor.id})`,
       ),
     )
     .orderBy(desc(assessments.updatedAt), desc(assessments.id))
@@ -112,6 +113,6 @@ export async function listAssessmentSummaries(
       ...row,
       ...(summaries.get(row.id) ?? { questionCount: 0, standards: [] }),
     })),
-    nextCursor: lastRow ? `${lastRow.updatedAt.getTime()}_${lastRow.id}` : null,
+    nextCursor: lastRow ? formatCursor(lastRow.updatedAt, lastRow.id) : null,
   };
 }

@@ -1,0 +1,152 @@
+import type { AppContext } from '../../../context.ts';
+import { getOwnedClass } from '../../classes/access.ts';
+import { naturalCollator } from '../../classes/queries.ts';
+import { sessionScores, studentAverages } from '../aggregations.ts';
+import { getClassAnalytics } from '../classAnalytics.ts';
+import type { CsvQuery, SessionFilter } from '../inputSchemas.ts';
+import { indexBy, listEndedSessions, listRoster } from '../queries.ts';
+import {
+  aggregateResults,
+  matchSessions,
+  type ResultScope,
+} from '../resultSet.ts';
+import type { QuestionResult, SessionResults } from '../schemas.ts';
+import { getSessionResults } from '../sessionResults.ts';
+import { createCsvFile, createDateFormatter, type Cell } from './csvFile.ts';
+import { csvLabels, type CsvLabels } from './labels.ts';
+
+/** The student's answer and its points. */
+function getAnswerCells(
+  question: QuestionResult,
+  student: SessionResults['students'][number],
+  labels: CsvLabels,
+): Cell[] {
+  const tile = question.tiles.find(
+    ({ studentId }) => studentId === student.studentId,
+  );
+  if (!tile?.answer) {
+    const isUnanswered = student.unansweredQuestionIds.includes(question.id);
+    return isUnanswered ? [labels.skipped, 0] : [null, null];
+  }
+  const booleanLabel = tile.answer === 'true' ? labels.true : labels.false;
+  const points = tile.state === 'correct' ? question.points : 0;
+  return [
+    question.type === 'tf' ? booleanLabel : tile.answer,
+    question.isScored && !question.isExcluded ? points : null,
+  ];
+}
+
+export async function exportSession(
+  context: AppContext,
+  teacherId: string,
+  sessionId: string,
+  { language, timeZone }: CsvQuery,
+) {
+  const labels = csvLabels[language];
+  const results = await getSessionResults(context, teacherId, sessionId);
+  const questions = results.questions.filter(question => question.isLaunched);
+  const header = [
+    labels.student,
+    labels.score,
+    labels.earnedPoints,
+    labels.possiblePoints,
+    ...questions.flatMap(({ position, prompt }) => [
+      `${position + 1}. ${prompt || labels.question}`,
+      `${position + 1}. ${labels.points}`,
+    ]),
+  ];
+  const rows = results.students.map(student => [
+    student.displayName,
+    ...(student.scorePct === null
+      ? [student.hasResponses ? null : labels.noAnswers, null, null]
+      : [student.scorePct, student.earnedPoints, student.possiblePoints]),
+    ...questions.flatMap(question => getAnswerCells(question, student, labels)),
+  ]);
+  const { title, startedAt } = results.session;
+  const date = createDateFormatter(timeZone)(startedAt ?? context.clock.now());
+  return createCsvFile(`${title} ${date}`, [header, ...rows]);
+}
+
+export async function exportGradebook(
+  { db }: AppContext,
+  teacherId: string,
+  classId: string,
+  { language, timeZone, ...filter }: CsvQuery & SessionFilter,
+) {
+  const labels = csvLabels[language];
+  const formatDate = createDateFormatter(timeZone);
+  const { name } = await getOwnedClass(db, teacherId, classId);
+  const scope: ResultScope = { ...filter, viewer: 'teacher', classId };
+  const endedSessions = await listEndedSessions(db, matchSessions(scope));
+  const figures = await aggregateResults(db, scope, {
+    sessionScores,
+    studentAverages,
+  });
+  const scores = figures.sessionScores.filter(row => row.scorePct !== null);
+  const scoreByKey = indexBy(
+    scores,
+    score => `${score.sessionId} ${score.studentId}`,
+  );
+  const averageByStudent = indexBy(
+    figures.studentAverages,
+    average => average.studentId,
+  );
+  const scoredIds = new Set(scores.map(score => score.sessionId));
+  const sessions = endedSessions.filter(session => scoredIds.has(session.id));
+  const header = [
+    labels.student,
+    labels.average,
+    ...sessions.map(
+      ({ startedAt, title }) => `${formatDate(startedAt)} ${title}`,
+    ),
+  ];
+  const rows = (await listRoster(db, classId)).map(
+    ({ studentId, displayName }) => [
+      displayName,
+      averageByStudent.get(studentId)?.averagePct ?? null,
+      ...sessions.map(
+        ({ id }) => scoreByKey.get(`${id} ${studentId}`)?.scorePct ?? null,
+      ),
+    ],
+  );
+  return createCsvFile(`${name} ${labels.gradebook}`, [header, ...rows]);
+}
+
+export async function exportMastery(
+  context: AppContext,
+  teacherId: string,
+  classId: string,
+  { language, from, to, kind }: CsvQuery & SessionFilter,
+) {
+  const labels = csvLabels[language];
+  const analytics = await getClassAnalytics(context, teacherId, classId, {
+    from,
+    to,
+    kind,
+  });
+  const standards = analytics.standards.toSorted((first, second) =>
+    naturalCollator.compare(first.code, second.code),
+  );
+  const header = [
+    labels.student,
+    labels.overallMastery,
+    ...standards.map(standard => `${standard.code} (%)`),
+  ];
+  const rows = analytics.students
+    .toSorted((first, second) =>
+      naturalCollator.compare(first.displayName, second.displayName),
+    )
+    .map(student => {
+      const cells = indexBy(student.standards, cell => cell.standardId);
+      return [
+        student.displayName,
+        student.masteryPct ?? labels.notEnoughData,
+        ...standards.map(
+          ({ standardId }) =>
+            cells.get(standardId)?.masteryPct ?? labels.notEnoughData,
+        ),
+      ];
+    });
+  const name = `${analytics.className} ${labels.mastery}`;
+  return createCsvFile(name, [header, ...rows]);
+}

@@ -1,0 +1,29 @@
+import type { Database } from '../../db/database.ts';
+import { sessionScores, studentAverages } from './aggregations.ts';
+import { aggregateResults } from './resultSet.ts';
+
+/** The score in an ended session, or null without a response or a scored question. */
+export async function getStudentSessionScore(
+  db: Database,
+  sessionId: string,
+  studentId: string,
+) {
+  const figures = await aggregateResults(
+    db,
+    { viewer: 'student', studentId, sessionIds: [sessionId] },
+    { sessionScores },
+  );
+  return figures.sessionScores.find(score => score.scorePct !== null) ?? null;
+}
+
+/** The mean of the student's scores in ended sessions, by class id. */
+export async function getStudentClassAverages(db: Database, studentId: string) {
+  const figures = await aggregateResults(
+    db,
+    { viewer: 'student', studentId },
+    { studentAverages },
+  );
+  return new Map(
+    figures.studentAverages.map(row => [row.classId, row.averagePct]),
+  );
+}
