@@ -6,6 +6,7 @@ import { classRoutes } from './modules/classes/routes.ts';
 import { flagRoutes } from './modules/flags/routes.ts';
 import { goalRoutes } from './modules/goals/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
+import { orgRoutes } from './modules/orgs/routes.ts';
 import { responseRoutes } from './modules/responses/routes.ts';
 import { sessionQuestionRoutes } from './modules/sessions/questionRoutes.ts';
 import { sessionRoutes } from './modules/sessions/routes.ts';
@@ -24,4 +25,5 @@ export const routes: Route[] = [
   ...assessmentRoutes,
   ...analyticsRoutes,
   ...goalRoutes,
+  ...orgRoutes,
 ];

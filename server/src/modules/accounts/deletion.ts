@@ -1,14 +1,8 @@
-import { and, eq, inArray, isNull, notExists } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import {
-  classes,
-  orgMembers,
-  orgs,
-  sessions,
-  standards,
-  users,
-} from '../../db/schema/index.ts';
+import { classes, sessions, standards, users } from '../../db/schema/index.ts';
+import { deleteEmptyOrgs } from '../orgs/membership.ts';
 import { endLiveSession } from '../sessions/endService.ts';
 import { listMemberships, notifyUserChanged } from './notifications.ts';
 import { confirmPassword } from './passwordChange.ts';
@@ -25,16 +19,6 @@ async function archiveTeacherData(tx: Database, teacherId: string, now: Date) {
     .update(standards)
     .set({ deletedAt: now })
     .where(and(eq(standards.ownerId, teacherId), isNull(standards.deletedAt)));
-}
-
-async function deleteEmptyOrgs(tx: Database, orgIds: string[]) {
-  const members = tx
-    .select()
-    .from(orgMembers)
-    .where(eq(orgMembers.orgId, orgs.id));
-  await tx
-    .delete(orgs)
-    .where(and(inArray(orgs.id, orgIds), notExists(members)));
 }
 
 /** Foreign keys cascade to everything else that the user owns. */
