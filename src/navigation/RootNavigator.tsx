@@ -3,6 +3,7 @@ import { useMemo, type PropsWithChildren } from 'react';
 import { SheetSlot } from '../components/Sheet/SheetSlot';
 import { useCurrentUser } from '../hooks/contexts';
 import { useCurrentUserSync } from '../hooks/queries/useAccount';
+import { useClassSync } from '../hooks/queries/useClasses';
 import { SignedInProvider } from '../providers/SignedInProvider';
 import { SignedOutProvider } from '../providers/SignedOutProvider';
 import { useAuthStore } from '../store/authStore';
@@ -30,6 +31,7 @@ function ThemedNavigationContainer({ children }: PropsWithChildren) {
 
 function SignedInStack() {
   useCurrentUserSync();
+  useClassSync();
   return useCurrentUser().role === 'teacher' ? (
     <TeacherStack />
   ) : (

@@ -1,0 +1,109 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import type { Schemas } from '../../services/api';
+import { useApi } from '../contexts';
+import { queryRoots, useRefreshRoots } from './queryRoots';
+
+export type Org = Schemas['Org'];
+export type OrgMember = Schemas['OrgMember'];
+
+const orgListKey = [queryRoots.orgs, 'list'];
+const getOrgKey = (orgId: string) => [queryRoots.orgs, orgId];
+
+export function useOrgs() {
+  const api = useApi();
+  return useQuery({
+    queryKey: orgListKey,
+    queryFn: async () => (await api.get('/orgs')).items,
+  });
+}
+
+export function useOrg(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: getOrgKey(id),
+    queryFn: () => api.get('/orgs/{id}', { path: { id } }),
+  });
+}
+
+export function useOrgMembers(id: string) {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: [queryRoots.orgs, id, 'members'],
+    queryFn: ({ pageParam }) =>
+      api.get('/orgs/{id}/members', {
+        path: { id },
+        query: { cursor: pageParam || undefined },
+      }),
+    initialPageParam: '',
+    getNextPageParam: page => page.nextCursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+  });
+}
+
+/** Writes the result to the cache at once, so that a new org can be selected before the refetch. */
+function useOrgMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<Org>,
+) {
+  const queryClient = useQueryClient();
+  const refreshRoots = useRefreshRoots();
+  return useMutation({
+    mutationFn,
+    onSuccess: org => {
+      queryClient.setQueryData(getOrgKey(org.id), org);
+      queryClient.setQueryData<Org[]>(orgListKey, orgs =>
+        orgs?.every(({ id }) => id !== org.id) ? [...orgs, org] : orgs,
+      );
+      refreshRoots('orgs', 'sharedAssessments');
+    },
+  });
+}
+
+export function useCreateOrg() {
+  const api = useApi();
+  return useOrgMutation((body: Schemas['CreateOrgRequest']) =>
+    api.post('/orgs', { body }),
+  );
+}
+
+export function useJoinOrg() {
+  const api = useApi();
+  return useOrgMutation((body: Schemas['JoinOrgRequest']) =>
+    api.post('/orgs/join', { body }),
+  );
+}
+
+export function useRenameOrg(id: string) {
+  const api = useApi();
+  return useOrgMutation((body: Schemas['RenameOrgRequest']) =>
+    api.patch('/orgs/{id}', { path: { id }, body }),
+  );
+}
+
+export function useReplaceInviteCode(id: string) {
+  const api = useApi();
+  return useOrgMutation(() =>
+    api.post('/orgs/{id}/invite-code', { path: { id } }),
+  );
+}
+
+/** With the signed-in teacher's own `userId`, leaves the org. */
+export function useRemoveOrgMember(id: string) {
+  const api = useApi();
+  const refreshRoots = useRefreshRoots();
+  return useMutation({
+    async mutationFn(removal: { userId: string; replacesCode?: boolean }) {
+      if (removal.replacesCode) {
+        await api.post('/orgs/{id}/invite-code', { path: { id } });
+      }
+      await api.delete('/orgs/{id}/members/{userId}', {
+        path: { id, userId: removal.userId },
+      });
+    },
+    onSettled: () => refreshRoots('orgs', 'sharedAssessments', 'assessments'),
+  });
+}
