@@ -56,7 +56,6 @@ export function NumericKeypad({
           haptics.trigger('selection');
           onChange(applyKey(value, key));
         }}
-        onLongPress={key === 'backspace' ? () => onChange('') : undefined}
         style={[
           styles.target,
           isTall && styles.tallTarget,
