@@ -1,0 +1,135 @@
+import FlagIcon from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/contexts';
+import {
+  useCreateFlags,
+  useUpdateFlag,
+  type Flag,
+} from '../../hooks/queries/useFlags';
+import { getFieldErrorText } from '../../i18n/errorText';
+import { limits } from '../../services/api';
+import { useIsOnline } from '../../store/connectionStore';
+import { showToast } from '../../store/toastStore';
+import { createTextValidator } from '../../utils/validation';
+import { Button } from '../Button';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { ErrorNotice, OfflineNotice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+
+/** Closes the sheet and runs `onLeft`, after asking about an unsaved note. */
+export type LeaveSheet = (onLeft?: () => void) => void;
+
+interface FlagSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  classId: string;
+  studentId: string;
+  studentName: string;
+  /** Edits this flag's note instead of adding a flag. */
+  flag?: Flag;
+  /** Replaces the title. */
+  renderHeader?: (leaveSheet: LeaveSheet) => ReactNode;
+}
+
+const validateNote = createTextValidator({
+  min: 0,
+  max: limits.flagNoteMaxLength,
+});
+
+export function FlagSheet({
+  isVisible,
+  onClose,
+  classId,
+  studentId,
+  studentName,
+  flag,
+  renderHeader,
+}: FlagSheetProps) {
+  const { t } = useTranslation(['flags', 'common']);
+  const { haptics } = useServices();
+  const isOnline = useIsOnline();
+  const createFlags = useCreateFlags(classId);
+  const updateFlag = useUpdateFlag();
+  const mutation = flag ? updateFlag : createFlags;
+  const [editedNote, setEditedNote] = useState<string | null>(null);
+  const [pendingExit, setPendingExit] = useState<{ onLeft?: () => void }>();
+  const savedNote = flag?.note ?? '';
+  const note = editedNote ?? savedNote;
+  const noteError = validateNote(note);
+
+  function closeSheet(onLeft?: () => void) {
+    setEditedNote(null);
+    setPendingExit(undefined);
+    mutation.reset();
+    onClose();
+    onLeft?.();
+  }
+
+  const leaveSheet: LeaveSheet = onLeft =>
+    note.trim() === savedNote ? closeSheet(onLeft) : setPendingExit({ onLeft });
+
+  function handleFlagged() {
+    haptics.trigger('success');
+    showToast({ message: t('flaggedStudent', { name: studentName }) });
+    closeSheet();
+  }
+
+  function saveNote() {
+    if (flag) {
+      const onSuccess = () => closeSheet();
+      updateFlag.mutate({ id: flag.id, note }, { onSuccess });
+    } else {
+      const onSuccess = handleFlagged;
+      createFlags.mutate({ studentIds: [studentId], note }, { onSuccess });
+    }
+  }
+
+  const footer = (
+    <>
+      <OfflineNotice />
+      <ErrorNotice error={mutation.error} />
+      <Button
+        variant="accent"
+        icon={FlagIcon}
+        label={t(flag ? 'saveNote' : 'flagForIntervention')}
+        isLoading={mutation.isPending}
+        isDisabled={!isOnline || noteError !== undefined}
+        onPress={saveNote}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={() => leaveSheet()}
+      title={studentName}
+      isTitleHidden={renderHeader !== undefined}
+      footer={footer}
+    >
+      {renderHeader?.(leaveSheet)}
+      <TextField
+        multiline
+        label={t('noteLabel')}
+        placeholder={t('notePlaceholder')}
+        value={note}
+        onChangeText={setEditedNote}
+        characterLimit={limits.flagNoteMaxLength}
+        error={noteError && getFieldErrorText(noteError)}
+      />
+      <ConfirmSheet
+        isVisible={pendingExit !== undefined}
+        onClose={() => setPendingExit(undefined)}
+        icon={Trash}
+        isDestructive
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={() => closeSheet(pendingExit?.onLeft)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
+
+/**
+ * Returns a function that refetches the matching queries with a request that starts after the call.
+ * Unlike `refreshQueries` it lets a request in flight finish, so a burst of events cannot starve it.
+ */
+export function createRefreshQueue(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+) {
+  const fetchOrJoin = () =>
+    queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  let isQueued = false;
+
+  return async function queueRefresh() {
+    if (isQueued) {
+      return;
+    }
+    if (queryClient.isFetching(filters) > 0) {
+      isQueued = true;
+      await fetchOrJoin();
+      isQueued = false;
+    }
+    await fetchOrJoin();
+  };
+}
