@@ -6,7 +6,7 @@ const OFFICIAL_PREFIX =
 /** Other ways in which districts and textbooks write a catalog code. */
 const SPELLINGS: [pattern: RegExp, replacement: string][] = [
   // 6.RP.A.2 without its cluster letter: 6.RP.2
-  [/^([^.]+(?:\.[A-Z]+)?)\.[A-Z]\.(\d+[a-z]?)$/, '$1.$2'],
+  [/^([K\d]\.[A-Z]+|HS[A-Z]-[A-Z]+)\.[A-Z]\./, '$1.'],
   // HSA-CED.A.1 as the printed standards have it: A-CED.A.1
   [/^HS([A-Z]-)/, '$1'],
   // RL.9-10.1 for one grade of its band: RL.9.1, RL.10.1
