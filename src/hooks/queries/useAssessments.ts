@@ -1,0 +1,43 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { AssessmentFilters } from '../../utils/assessments';
+import { useApi } from '../contexts';
+import { queryRoots, useRefreshRoots } from './queryRoots';
+import { usePagedQuery } from './usePagedQuery';
+
+export const assessmentKeys = {
+  lists: [queryRoots.assessments, 'list'],
+  getDetail: (assessmentId: string) => [
+    queryRoots.assessments,
+    'detail',
+    assessmentId,
+  ],
+};
+
+/** The teacher's own assessments, the last updated first. */
+export function useAssessments(filters: AssessmentFilters = {}) {
+  const api = useApi();
+  return usePagedQuery([...assessmentKeys.lists, filters], cursor =>
+    api.get('/assessments', { query: { ...filters, cursor } }),
+  );
+}
+
+/** An own or shared assessment with its questions. */
+export function useAssessment(assessmentId: string, isEnabled = true) {
+  const api = useApi();
+  return useQuery({
+    queryKey: assessmentKeys.getDetail(assessmentId),
+    queryFn: () => api.get('/assessments/{id}', { path: { id: assessmentId } }),
+    enabled: isEnabled,
+  });
+}
+
+/** Copies a shared assessment, or duplicates an own one under a new `title`. */
+export function useCopyAssessment() {
+  const api = useApi();
+  const refreshRoots = useRefreshRoots();
+  return useMutation({
+    mutationFn: ({ id, title }: { id: string; title?: string }) =>
+      api.post('/assessments/{id}/copy', { path: { id }, body: { title } }),
+    onSuccess: () => refreshRoots('assessments', 'standards'),
+  });
+}
