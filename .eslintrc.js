@@ -21,7 +21,8 @@ const TRANSPORT_IMPORTS = ['axios', 'socket.io-client'].map(name => ({
 
 /** From highest to lowest. A layer imports only from itself and lower layers. */
 const LAYERS = [
-  ['navigation', 'providers'],
+  ['navigation'],
+  ['providers'],
   ['screens'],
   ['components', 'hooks'],
   ['store'],
@@ -37,7 +38,7 @@ function restrictImports({ paths = [], higherDirectories = [] }) {
     ...higherDirectories.map(directory => ({
       group: [`../**/${directory}`],
       message:
-        'Imports run one way: navigation, screens, components and hooks, store, services.',
+        'Imports run one way: navigation, providers, screens, components and hooks, store, services.',
       // Screens and components name their routes with the navigators' types.
       allowTypeImports: directory === 'navigation',
     })),
@@ -105,7 +106,6 @@ module.exports = {
             'DisplayNames',
             'ListFormat',
             'Locale',
-            'PluralRules',
             'RelativeTimeFormat',
             'Segmenter',
           ].map(property => ({

@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next uses to choose plural forms.
+import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
