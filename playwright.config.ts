@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/harness/findChromium';
+import { findChromium } from './scripts/support/findChromium';
 import { getVariants, type VariantOptions } from './e2e/harness/variants';
 
 const variants = getVariants(process.env.VARIANTS ?? 'default');
