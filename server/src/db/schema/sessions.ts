@@ -176,6 +176,10 @@ export const responses = pgTable(
   },
   table => [
     unique().on(table.questionRunId, table.studentId),
+    // Covers the analytics query: a class's rows are scattered over the table, but adjacent here.
+    index('responses_latest')
+      .on(table.questionRunId, table.studentId, table.isCorrect)
+      .where(sql`not ${table.isSuperseded}`),
     index().on(table.studentId),
     check(
       'responses_answer_length',

@@ -41,100 +41,88 @@ export function matchSessions(scope: ResultScope) {
   );
 }
 
-/**
- * The one definition of which responses count. Aggregations read:
- *
- * - `participants`: each student with at least one response in a session.
- * - `scored_questions`: each launched, scored question that is not excluded.
- * - `results`: each pair of those, if it counts toward the session score.
- * - `mastery_results`: the `results` that also count toward mastery.
- */
-function defineResultSet(scope: ResultScope) {
-  const isTeacher = scope.viewer === 'teacher';
-  const matchStudent = scope.studentId
-    ? sql`response.student_id = ${scope.studentId}`
-    : sql`true`;
-  const matchTag = scope.standardId
-    ? sql`exists (
-        select from session_question_standards
-        where question_id = question.id and standard_id = ${scope.standardId}
-      )`
-    : sql`true`;
+/** The students with at least one response in the current `sessions` row. */
+function selectParticipants({ viewer, studentId }: ResultScope) {
   return sql`
-    scoped_sessions as (
-      select id, class_id, state, kind from sessions where ${matchSessions(scope)}
-    ),
-    participants as (
+    select respondent.*, enrollment.joined_at, enrollment.removed_at
+    from (
       select
-        session.id as session_id,
-        session.class_id,
-        session.state = 'ended' as is_ended,
-        session.kind = 'summative' as is_summative,
-        enrollment.joined_at,
-        enrollment.removed_at,
-        respondent.*
-      from scoped_sessions session
-      -- LATERAL reads responses by index, one session at a time, whatever the table's size.
-      cross join lateral (
-        select
-          response.student_id,
-          array_agg(run.question_id) as answered_ids,
-          array_agg(run.question_id) filter (where response.is_correct) as correct_ids
-        from question_runs run
-        join responses response on response.question_run_id = run.id
-        where run.session_id = session.id and not response.is_superseded and ${matchStudent}
-        group by response.student_id
-      ) respondent
-      join enrollments enrollment
-        on enrollment.class_id = session.class_id
-        and enrollment.student_id = respondent.student_id
-      where ${isTeacher ? sql`enrollment.removed_at is null` : sql`true`}
-    ),
-    scored_questions as materialized (
+        response.student_id,
+        array_agg(run.question_id) as answered_ids,
+        array_agg(run.question_id) filter (where response.is_correct) as correct_ids
+      from question_runs run
+      join responses response on response.question_run_id = run.id
+      where run.session_id = sessions.id
+        and not response.is_superseded
+        and ${studentId ? sql`response.student_id = ${studentId}` : sql`true`}
+      group by response.student_id
+    ) respondent
+    join enrollments enrollment using (student_id)
+    where enrollment.class_id = sessions.class_id
+      and ${viewer === 'teacher' ? sql`enrollment.removed_at is null` : sql`true`}`;
+}
+
+/** The launched, scored questions of the current `sessions` row that are not excluded. */
+function selectScoredQuestions({ standardId }: ResultScope) {
+  const standardIds = sql`array(
+    select standard_id from session_question_standards where question_id = question.id
+  )`;
+  return sql`
+    select
+      question.id,
+      question.points,
+      first_run.opened_at,
+      question.closed_at,
+      ${standardIds} as standard_ids
+    from session_questions question
+    join question_runs first_run
+      on first_run.session_id = sessions.id
+      and first_run.question_id = question.id
+      and first_run.run_number = 1
+    where question.session_id = sessions.id
+      and question.is_scored
+      and not question.is_excluded
+      and ${standardId ? sql`${standardId} = any(${standardIds})` : sql`true`}`;
+}
+
+/**
+ * The one definition of which responses count. It has a row for each
+ * participant and each question that counts toward their session score, or one
+ * row with a null `question_id` for a participant who has no such question.
+ *
+ * LATERAL evaluates one session at a time through indexes, so the cost is
+ * linear in the sessions selected, whatever the tables' sizes and statistics.
+ */
+function selectResults(scope: ResultScope) {
+  const isAnswered = sql`question.id = any(participant.answered_ids)`;
+  const wasEnrolled = sql`(
+    coalesce(question.closed_at, 'infinity') >= participant.joined_at
+    and question.opened_at <= coalesce(participant.removed_at, 'infinity')
+  )`;
+  return sql`
+    select sessions.id as session_id, result.*
+    from sessions
+    cross join lateral (
+      with
+        participant as materialized (${selectParticipants(scope)}),
+        question as materialized (${selectScoredQuestions(scope)})
       select
-        question.id,
-        question.session_id,
-        question.position,
-        question.points,
-        first_run.opened_at,
-        question.closed_at,
-        array(
-          select standard_id from session_question_standards where question_id = question.id
-        ) as standard_ids
-      from question_runs first_run
-      join session_questions question on question.id = first_run.question_id
-      where first_run.run_number = 1
-        and first_run.session_id = any(array(select id from scoped_sessions))
-        and question.is_scored
-        and not question.is_excluded
-        and ${matchTag}
-    ),
-    results as (
-      select
-        participant.session_id,
         participant.student_id,
         question.id as question_id,
         case when question.id = any(participant.correct_ids) then question.points else 0 end as earned,
         question.points as possible,
-        question.id = any(participant.answered_ids) as is_answered,
+        ${isAnswered} as is_answered,
         question.closed_at is not null and (
-          question.id = any(participant.answered_ids)
-          or (participant.is_ended and participant.is_summative)
-        ) as counts_toward_mastery
-      from participants participant
-      join scored_questions question on question.session_id = participant.session_id
-      -- An unanswered question counts only if the student was in the class for it.
-      where question.id = any(participant.answered_ids) or (
-        coalesce(question.closed_at, 'infinity') >= participant.joined_at
-        and question.opened_at <= coalesce(participant.removed_at, 'infinity')
-      )
-    ),
-    mastery_results as not materialized (
-      select * from results where counts_toward_mastery
-    )`;
+          ${isAnswered} or (sessions.state = 'ended' and sessions.kind = 'summative')
+        ) as counts_toward_mastery,
+        question.standard_ids
+      from participant
+      left join question on ${wasEnrolled} or ${isAnswered}
+    ) result
+    where ${matchSessions(scope)}`;
 }
 
-/** Computes several aggregations in one statement, so they share one scan and one snapshot. */
+/** Computes aggregations of `results` in one statement, so that they share one scan and one snapshot. */
 export async function aggregateResults<Fields extends Record<string, SQL>>(
   db: Database,
   scope: ResultScope,
@@ -145,6 +133,8 @@ export async function aggregateResults<Fields extends Record<string, SQL>>(
   );
   const { rows } = await db.execute<{
     [Name in keyof Fields]: Fields[Name]['_']['type'];
-  }>(sql`with ${defineResultSet(scope)} select ${sql.join(columns, sql`, `)}`);
+  }>(
+    sql`with results as (${selectResults(scope)}) select ${sql.join(columns, sql`, `)}`,
+  );
   return getFirstRow(rows);
 }

@@ -1,0 +1,1 @@
+CREATE INDEX "responses_latest" ON "responses" USING btree ("question_run_id","student_id","is_correct") WHERE not "responses"."is_superseded";
