@@ -1,14 +1,15 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { assessments, questions } from '../../db/schema/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { limits } from '../../limits.ts';
+import { getNextUpdatedAt } from '../assessments/versions.ts';
 import { parseAnswer } from '../responses/parseAnswer.ts';
 import { normalizeText } from '../scoring/index.ts';
 import { lockOwnQuestion } from './queries.ts';
 
-/** Locks the assessment, and returns its question if that still takes accepted answers. */
+/** Locks the assessment, and returns its question if that is still a text question. */
 async function lockSourceQuestion(
   tx: Database,
   assessmentId: string,
@@ -22,7 +23,13 @@ async function lockSourceQuestion(
   const [source] = await tx
     .select()
     .from(questions)
-    .where(and(eq(questions.id, sourceQuestionId), eq(questions.type, 'text')));
+    .where(
+      and(
+        eq(questions.id, sourceQuestionId),
+        eq(questions.assessmentId, assessmentId),
+        eq(questions.type, 'text'),
+      ),
+    );
   return source;
 }
 
@@ -68,12 +75,9 @@ export function saveAcceptedAnswer(
       .update(questions)
       .set({ acceptedAnswers: [...source.acceptedAnswers, answer] })
       .where(eq(questions.id, source.id));
-    // `updatedAt` must advance, so that an editor holding the old version gets a conflict.
     await tx
       .update(assessments)
-      .set({
-        updatedAt: sql`greatest(${clock.now()}, ${assessments.updatedAt} + interval '1 millisecond')`,
-      })
+      .set({ updatedAt: getNextUpdatedAt(clock) })
       .where(eq(assessments.id, source.assessmentId));
   });
 }

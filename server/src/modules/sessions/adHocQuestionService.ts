@@ -1,14 +1,14 @@
-import { and, eq, inArray, ne, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { getFirstRow, type Database } from '../../db/database.ts';
 import {
   sessionQuestions,
   sessionQuestionStandards,
-  standards,
 } from '../../db/schema/index.ts';
 import { ApiError, createNotFoundError } from '../../http/apiError.ts';
 import { limits } from '../../limits.ts';
 import { parseAnswer } from '../responses/parseAnswer.ts';
+import { findTaggableStandardIds } from '../standards/access.ts';
 import type { AdHocQuestionInput } from './inputSchemas.ts';
 import { lockOwnSession, requireLiveSession } from './queries.ts';
 import { openRuns, publishRunChanges } from './runTransitions.ts';
@@ -23,18 +23,8 @@ async function tagQuestion(
   if (standardIds.length === 0) {
     return;
   }
-  const usableStandards = await tx
-    .select({ id: standards.id })
-    .from(standards)
-    .where(
-      and(
-        inArray(standards.id, standardIds),
-        or(ne(standards.framework, 'custom'), eq(standards.ownerId, teacherId)),
-      ),
-    );
-  const unknownId = standardIds.find(
-    id => !usableStandards.some(standard => standard.id === id),
-  );
+  const taggableIds = await findTaggableStandardIds(tx, teacherId, standardIds);
+  const unknownId = standardIds.find(id => !taggableIds.has(id));
   if (unknownId) {
     throw createNotFoundError('standard', unknownId);
   }

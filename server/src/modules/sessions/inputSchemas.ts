@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { questionType } from '../../db/schema/index.ts';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -9,6 +8,7 @@ import {
 } from '../../http/schemas.ts';
 import { describeIssue } from '../../http/validation.ts';
 import { limits } from '../../limits.ts';
+import { questionTypeSchema } from '../assessments/schemas.ts';
 import { launchModeSchema } from './schemas.ts';
 
 // Unicode normalization expands a character to at most three.
@@ -40,7 +40,7 @@ export const launchInputSchema = z
 
 export const adHocQuestionInputSchema = z
   .object({
-    type: z.enum(questionType.enumValues),
+    type: questionTypeSchema,
     prompt: createTextSchema(limits.promptMaxLength).optional(),
     choices: z
       .array(createRequiredTextSchema(limits.choiceMaxLength))

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import {
-  assessmentFormat,
-  assessmentKind,
   launchMode,
   questionRunState,
-  questionType,
   sessionState,
 } from '../../db/schema/index.ts';
 import {
@@ -12,6 +9,11 @@ import {
   idSchema,
   instantSchema,
 } from '../../http/schemas.ts';
+import {
+  assessmentFormatSchema,
+  assessmentKindSchema,
+  questionTypeSchema,
+} from '../assessments/schemas.ts';
 
 export const launchModeSchema = z
   .enum(launchMode.enumValues)
@@ -24,10 +26,9 @@ export const sessionFields = {
   className: z.string(),
   title: z.string(),
   format: z
-    .enum(assessmentFormat.enumValues)
-    .nullable()
+    .union([assessmentFormatSchema, z.null()])
     .describe('Null for a session that was created without an assessment.'),
-  kind: z.enum(assessmentKind.enumValues),
+  kind: assessmentKindSchema,
   state: z.enum(sessionState.enumValues),
   launchMode: launchModeSchema,
   showFeedback: z.boolean(),
@@ -39,7 +40,7 @@ export const sessionFields = {
 export const questionFields = {
   id: idSchema,
   position: z.int().describe('Zero-based.'),
-  type: z.enum(questionType.enumValues),
+  type: questionTypeSchema,
   prompt: z.string().describe('Empty for an ad hoc question asked aloud.'),
   choices: z.array(z.string()).describe('Empty unless type is mc.'),
   requiresExactForm: z.boolean(),

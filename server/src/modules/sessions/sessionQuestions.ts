@@ -1,13 +1,13 @@
 import { eq, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Database } from '../../db/database.ts';
 import {
-  questions,
   questionStandards,
   sessionQuestions,
   sessionQuestionStandards,
   standards,
 } from '../../db/schema/index.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { listQuestions } from '../assessments/questions.ts';
 import { listCorrectAnswers, parseNumber } from '../scoring/index.ts';
 import type { SessionQuestionRow } from './queries.ts';
 
@@ -74,11 +74,7 @@ export async function copyQuestions(
   assessmentId: string,
   isPoll: boolean,
 ) {
-  const sources = await tx
-    .select()
-    .from(questions)
-    .where(eq(questions.assessmentId, assessmentId))
-    .orderBy(questions.position);
+  const sources = await listQuestions(tx, assessmentId);
   if (sources.length === 0) {
     throw new ApiError(
       'assessmentEmpty',

@@ -60,6 +60,9 @@ const studentQuestionSchema = z
       .describe(
         'While open, the answer to this run; once closed, the answer that counts.',
       ),
+    isClosedBeforeJoin: z
+      .boolean()
+      .describe('Such a question is left out of the score.'),
     previousAnswer: z
       .string()
       .nullable()

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import {
@@ -23,7 +23,7 @@ function selectSnapshotRows(
 ) {
   return db
     .select({
-      session: getTableColumns(sessions),
+      session: sessions,
       className: classes.name,
       joinedAt: enrollments.joinedAt,
       removedAt: enrollments.removedAt,
@@ -49,26 +49,30 @@ function selectSnapshotRows(
         eq(responses.studentId, studentId),
       ),
     )
-    .where(and(eq(sessions.id, sessionId), sql`${sessions.state} <> 'draft'`))
+    .where(and(eq(sessions.id, sessionId), ne(sessions.state, 'draft')))
     .orderBy(sessionQuestions.position, questionRuns.runNumber);
 }
 
 type SnapshotRow = Awaited<ReturnType<typeof selectSnapshotRows>>[number];
 
 /** `rows` are the runs of one question, oldest first. Returns undefined before its launch. */
-function toStudentQuestion(rows: SnapshotRow[], showFeedback: boolean) {
+function toStudentQuestion(
+  rows: SnapshotRow[],
+  { session, joinedAt }: SnapshotRow,
+) {
   const { question, questionRun, response } = rows.at(-1) ?? {};
   if (!question || !questionRun) {
     return undefined;
   }
   const findAnswered = (candidates: SnapshotRow[]) =>
     candidates.findLast(row => row.response)?.response ?? null;
-  if (questionRun.state === 'open') {
+  if (questionRun.closedAt === null) {
     return {
       ...question,
       questionRun,
       response: response ?? null,
       previousAnswer: findAnswered(rows.slice(0, -1))?.answer ?? null,
+      isClosedBeforeJoin: false,
       feedback: null,
     };
   }
@@ -85,7 +89,8 @@ function toStudentQuestion(rows: SnapshotRow[], showFeedback: boolean) {
     questionRun,
     response: countedResponse,
     previousAnswer: null,
-    feedback: showFeedback ? feedback : null,
+    isClosedBeforeJoin: !countedResponse && questionRun.closedAt < joinedAt,
+    feedback: session.showFeedback ? feedback : null,
   };
 }
 
@@ -136,7 +141,7 @@ export async function getStudentSnapshot(
     const isAfterRemoval = removedAt && openedAt && openedAt > removedAt;
     return isAfterRemoval
       ? []
-      : (toStudentQuestion(questionRows, session.showFeedback) ?? []);
+      : (toStudentQuestion(questionRows, header) ?? []);
   });
   const hasEnded = session.state === 'ended';
   return {
