@@ -96,6 +96,7 @@ module.exports = {
           'crypto',
           'document',
           'localStorage',
+          'process',
           'structuredClone',
           'TextDecoder',
           'window',

@@ -1,3 +1,9 @@
+import {
+  clearInterval,
+  clearTimeout,
+  setInterval,
+  setTimeout,
+} from 'node:timers';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -18,7 +24,7 @@ configure({ asyncUtilTimeout: 15_000 });
 // The query cache's garbage collection timers would keep Jest running for five minutes.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: timer => clearTimeout(timer),
+  clearTimeout,
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval: timer => clearInterval(timer),
+  clearInterval,
 });
