@@ -4,9 +4,13 @@ import type { Clock } from './clock.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import { createRateLimiters, type RateLimiters } from './http/rateLimiters.ts';
 import {
-  createTileQueue,
-  type TileQueue,
-} from './modules/responses/tileQueue.ts';
+  createAnswerStatements,
+  type AnswerStatements,
+} from './modules/responses/statements.ts';
+import {
+  prepareStudentSnapshotQuery,
+  type StudentSnapshotQuery,
+} from './modules/sessions/studentSnapshotQuery.ts';
 import type { Publisher } from './realtime/publisher.ts';
 
 interface Dependencies {
@@ -21,14 +25,18 @@ interface Dependencies {
 export interface AppContext extends Dependencies {
   db: Database;
   rateLimiters: RateLimiters;
-  tileQueue: TileQueue;
+  answerStatements: AnswerStatements;
+  studentSnapshotQuery: StudentSnapshotQuery;
 }
 
 export function createContext(dependencies: Dependencies): AppContext {
+  const { pool, clock } = dependencies;
+  const db = createDatabase(pool);
   return {
     ...dependencies,
-    db: createDatabase(dependencies.pool),
-    rateLimiters: createRateLimiters(dependencies.pool),
-    tileQueue: createTileQueue(dependencies),
+    db,
+    studentSnapshotQuery: prepareStudentSnapshotQuery(db),
+    rateLimiters: createRateLimiters(pool),
+    answerStatements: createAnswerStatements(pool, clock),
   };
 }

@@ -9,6 +9,7 @@ import { closePool, createPool } from './db/pool.ts';
 import { startDeadlineJob } from './modules/sessions/deadlineJob.ts';
 import { handleSessionSockets } from './modules/sessions/socketHandlers.ts';
 import { connectAdapter } from './realtime/adapter.ts';
+import { createEventRelay } from './realtime/eventRelay.ts';
 import { createPublisher } from './realtime/publisher.ts';
 import {
   acceptConnections,
@@ -55,7 +56,8 @@ export async function startServer(
   await pool.query('select from users limit 0');
 
   const io = createSocketServer();
-  const publisher = createPublisher(io);
+  const eventRelay = createEventRelay(io);
+  const publisher = createPublisher(io, eventRelay);
   const context = createContext({ pool, publisher, clock, logger });
   const adapterPool = createPool(databaseUrl, ADAPTER_POOL_SIZE, logger);
   await connectAdapter(io, adapterPool, logger);
@@ -72,6 +74,7 @@ export async function startServer(
     await stopDeadlineJob();
     await drainConnections(httpServer, io);
     await closePool(pool);
+    eventRelay.flushEvents();
     await closePool(adapterPool);
   }
 

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { emitLocally, type EventRelay } from './eventRelay.ts';
 import {
   serverEventSchemas,
   type ServerEventName,
@@ -8,8 +9,8 @@ import type { SocketServer } from './socketServer.ts';
 
 const REMOTE_TIMEOUT_MS = 1000;
 
-/** Reaches the sockets of every server process. Call it after the commit. */
-export function createPublisher(io: SocketServer) {
+/** Call it after the commit. With an `eventRelay`, it reaches the sockets of every server process. */
+export function createPublisher(io: SocketServer, eventRelay?: EventRelay) {
   return {
     /** A socket in several of `rooms` receives the event once. Undeclared properties are not sent. */
     publish<Name extends ServerEventName>(
@@ -20,12 +21,16 @@ export function createPublisher(io: SocketServer) {
       // Socket.IO treats an empty list of rooms as every socket.
       if (rooms.length > 0) {
         const schema: z.ZodType = serverEventSchemas[name];
-        io.to(rooms).emit<string>(name, schema.parse(payload));
+        const event = { rooms, name, payload: schema.parse(payload) };
+        emitLocally(io, event);
+        eventRelay?.relayEvent(event);
       }
     },
 
     /** Removes the sockets in `memberRoom` from `rooms`. */
     leaveRooms(memberRoom: string, rooms: string | string[]) {
+      // The cluster-wide call reaches local sockets only after a database round trip.
+      io.local.in(memberRoom).socketsLeave(rooms);
       io.in(memberRoom).socketsLeave(rooms);
     },
 

@@ -5,25 +5,23 @@ import {
   requireRole,
 } from '../../http/authentication.ts';
 import { createRateLimitError } from '../../http/rateLimiters.ts';
-import { getUserRoom } from '../../realtime/rooms.ts';
+import { getTeacherRoom, getUserRoom } from '../../realtime/rooms.ts';
 import { scoreAnswer } from '../scoring/index.ts';
 import { isPastDeadline } from '../sessions/deadline.ts';
 import { createRemovedError } from '../sessions/roster.ts';
 import { parseAnswer } from './parseAnswer.ts';
-import { findSubmission, upsertResponse } from './statements.ts';
+import type { Tile } from './schemas.ts';
 import { createTile } from './tiles.ts';
 
 async function authorizeSubmission(
-  { pool, clock }: AppContext,
+  { answerStatements, clock }: AppContext,
   tokenHash: string,
   questionRunId: string,
 ) {
-  const submission = await findSubmission(
-    pool,
+  const submission = await answerStatements.findSubmission({
     tokenHash,
     questionRunId,
-    clock.now(),
-  );
+  });
   if (!submission) {
     throw createInvalidTokenError();
   }
@@ -43,7 +41,7 @@ async function authorizeSubmission(
   return submission;
 }
 
-/** Returns undefined when a close or a regrade came between the read and the write. */
+/** Returns undefined when nothing was stored and the attempt must be repeated. */
 async function storeResponse(
   context: AppContext,
   tokenHash: string,
@@ -58,22 +56,47 @@ async function storeResponse(
   const normalizedAnswer = parseAnswer(submission, answer, 'answer');
   const scoredResponse = {
     questionRunId,
+    scoringRevision: submission.scoringRevision,
     studentId: submission.userId,
     answer,
     normalizedAnswer,
     submittedAt: context.clock.now(),
     ...scoreAnswer(submission, normalizedAnswer),
   };
-  const result = await upsertResponse(
-    context.pool,
-    scoredResponse,
-    submission.scoringRevision,
-  );
+  const result = await context.answerStatements.upsertResponse(scoredResponse);
   if (result?.id === null) {
     const remainingMs = result.rateLimitRemainingMs;
     throw createRateLimitError('answers', 'tooManyRequests', remainingMs);
   }
   return result && { submission, response: { ...scoredResponse, ...result } };
+}
+
+async function publishTile(
+  { answerStatements, publisher, logger }: AppContext,
+  {
+    sessionId,
+    classId,
+    questionRunId,
+  }: Record<'sessionId' | 'classId' | 'questionRunId', string>,
+  tile: Tile,
+) {
+  const room = getTeacherRoom(sessionId);
+  try {
+    const responseCounts = await answerStatements.countResponses({
+      classId,
+      questionRunId,
+    });
+    publisher.publish(room, 'responseReceived', {
+      sessionId,
+      questionRunId,
+      tile,
+      responseCounts,
+    });
+  } catch (err) {
+    logger.error({ err, questionRunId }, 'response count failed');
+    // The answer is stored, so a refetch of the snapshot shows it.
+    publisher.publish(room, 'sessionUpdated', { sessionId, classId });
+  }
 }
 
 export async function submitResponse(
@@ -89,7 +112,7 @@ export async function submitResponse(
   }
   const { submission, response } = stored;
   const { userId, sessionId, questionId } = submission;
-  context.tileQueue.enqueueTile(submission, createTile(userId, response));
+  await publishTile(context, submission, createTile(userId, response));
   if (submission.hasOtherDevices) {
     context.publisher.publish(getUserRoom(userId), 'responseSaved', {
       sessionId,

@@ -1,59 +1,12 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
-import type { Database } from '../../db/database.ts';
-import {
-  classes,
-  enrollments,
-  questionRuns,
-  responses,
-  sessionQuestions,
-  sessions,
-} from '../../db/schema/index.ts';
+import { sessions } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
 import { listCorrectAnswers } from '../scoring/index.ts';
 import { isPastDeadline } from './deadline.ts';
 import { endOverdueSessions } from './endService.ts';
 import { createRemovedError } from './roster.ts';
-
-/** One row per run, in one statement, so that a run's state and its result agree. */
-function selectSnapshotRows(
-  db: Database,
-  studentId: string,
-  sessionId: string,
-) {
-  return db
-    .select({
-      session: sessions,
-      className: classes.name,
-      joinedAt: enrollments.joinedAt,
-      removedAt: enrollments.removedAt,
-      question: sessionQuestions,
-      questionRun: questionRuns,
-      response: responses,
-    })
-    .from(sessions)
-    .innerJoin(classes, eq(classes.id, sessions.classId))
-    .innerJoin(
-      enrollments,
-      and(
-        eq(enrollments.classId, sessions.classId),
-        eq(enrollments.studentId, studentId),
-      ),
-    )
-    .leftJoin(sessionQuestions, eq(sessionQuestions.sessionId, sessions.id))
-    .leftJoin(questionRuns, eq(questionRuns.questionId, sessionQuestions.id))
-    .leftJoin(
-      responses,
-      and(
-        eq(responses.questionRunId, questionRuns.id),
-        eq(responses.studentId, studentId),
-      ),
-    )
-    .where(and(eq(sessions.id, sessionId), ne(sessions.state, 'draft')))
-    .orderBy(sessionQuestions.position, questionRuns.runNumber);
-}
-
-type SnapshotRow = Awaited<ReturnType<typeof selectSnapshotRows>>[number];
+import type { SnapshotRow } from './studentSnapshotQuery.ts';
 
 /** `rows` are the runs of one question, oldest first. Returns undefined before its launch. */
 function toStudentQuestion(
@@ -117,12 +70,12 @@ export async function getStudentSnapshot(
   studentId: string,
   sessionId: string,
 ) {
-  const { db, clock } = context;
-  let rows = await selectSnapshotRows(db, studentId, sessionId);
+  const { studentSnapshotQuery, clock } = context;
+  let rows = await studentSnapshotQuery.execute({ studentId, sessionId });
   const { state, startedAt = null } = rows[0]?.session ?? {};
   if (state === 'live' && isPastDeadline(startedAt, clock.now())) {
     await endOverdueSessions(context, eq(sessions.id, sessionId));
-    rows = await selectSnapshotRows(db, studentId, sessionId);
+    rows = await studentSnapshotQuery.execute({ studentId, sessionId });
   }
   const [header] = rows;
   if (!header) {
