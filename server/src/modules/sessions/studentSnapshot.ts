@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { sessions } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
+import { getStudentSessionScore } from '../analytics/studentScores.ts';
 import { listCorrectAnswers } from '../scoring/index.ts';
 import { isPastDeadline } from './deadline.ts';
 import { endOverdueSessions } from './endService.ts';
@@ -101,7 +102,9 @@ export async function getStudentSnapshot(
     session: { ...session, className },
     questionCount: hasEnded ? questions.length : questionIds.size,
     questions,
-    score: null,
+    score: hasEnded
+      ? await getStudentSessionScore(db, sessionId, studentId)
+      : null,
     serverTime: clock.now(),
   };
 }
