@@ -1,0 +1,116 @@
+import {
+  capture,
+  createStudent,
+  createTeacher,
+  failRequests,
+  generateCredentials,
+  holdRequests,
+  test,
+} from '../harness';
+import {
+  allowPasswordResets,
+  getField,
+  pressButton,
+} from '../support/accounts';
+import { createClass, joinClass } from '../support/classes';
+
+async function closeSheet(page) {
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+test('sign in', async ({ openDevice, t }) => {
+  const { page } = await openDevice();
+  await getField(page, t('auth:email')).waitFor();
+  await capture(page, 'sign-in');
+
+  const { email, password } = generateCredentials();
+  await getField(page, t('auth:email')).fill(email);
+  await getField(page, t('auth:password')).fill(password);
+  await pressButton(page, t('auth:signIn'));
+  await page.getByText(t('errors:codes.invalidCredentials')).waitFor();
+  await capture(page, 'sign-in-error');
+
+  await pressButton(page, t('auth:forgotPassword'));
+  await capture(page, 'reset-password');
+});
+
+test('create account', async ({ openDevice, t }) => {
+  const { page, goOffline } = await openDevice();
+  await pressButton(page, t('auth:createAccount'));
+  await getField(page, t('auth:displayName.unknown')).press('Tab');
+  await pressButton(page, t('auth:createAccount'));
+  await capture(page, 'create-account-invalid');
+
+  await page.getByRole('radio', { name: t('auth:role.teacher') }).click();
+  await getField(page, t('auth:displayName.teacher')).fill('Ms. Alvarez');
+  await getField(page, t('auth:email')).fill('teacher@example.com');
+  await getField(page, t('auth:password')).fill(generateCredentials().password);
+  await goOffline();
+  await capture(page, 'create-account-offline');
+});
+
+test('account tab', async ({ openDevice, t }) => {
+  const { page } = await openDevice(await createTeacher('Ms. Alvarez'));
+  await page.getByRole('tab', { name: t('common:tabs.account') }).click();
+  await capture(page, 'account');
+
+  const sheetLabels = {
+    'account-sign-out': t('account:signOut.device.action'),
+    'account-change-password': t('account:password.title'),
+    'account-delete': t('account:deletion.action'),
+  };
+  for (const [name, label] of Object.entries(sheetLabels)) {
+    await pressButton(page, label);
+    await page.getByRole('dialog').waitFor();
+    await capture(page, name);
+    await closeSheet(page);
+  }
+
+  await pressButton(page, t('account:privacy.title'));
+  await capture(page, 'privacy');
+});
+
+async function openPasswordRecovery(page, t) {
+  await page.getByRole('tab', { name: t('common:tabs.account') }).click();
+  await pressButton(page, t('account:recovery.title'));
+}
+
+test('password recovery', async ({ openDevice, t }) => {
+  const teacher = await createTeacher('Ms. Alvarez');
+  const student = await createStudent();
+  await joinClass(student, await createClass(teacher));
+  await joinClass(
+    student,
+    await createClass(await createTeacher('Mr. Okafor')),
+  );
+  await allowPasswordResets(student, teacher);
+  const { page } = await openDevice(student);
+  await openPasswordRecovery(page, t);
+  await page.getByRole('switch', { name: 'Mr. Okafor' }).waitFor();
+  await capture(page, 'password-recovery');
+
+  await page
+    .getByRole('button', { name: t('account:savedCode.title') })
+    .click();
+  await getField(page, t('auth:password')).fill(student.password);
+  await pressButton(page, t('account:savedCode.create'));
+  await page.getByText(t('account:savedCode.keepSafe')).waitFor();
+  await capture(page, 'password-recovery-saved-code');
+});
+
+test('password recovery without its data', async ({ openDevice, t }) => {
+  const { page, goOffline } = await openDevice(await createStudent());
+  await failRequests(page, 'GET /me/password-resets');
+  const releaseRequests = await holdRequests(page, 'GET /me/password-resets');
+  await openPasswordRecovery(page, t);
+  await capture(page, 'password-recovery-loading');
+
+  await releaseRequests();
+  await page.getByText(t('common:loadFailed')).waitFor();
+  await capture(page, 'password-recovery-error');
+
+  await goOffline();
+  await page.getByText(t('common:offline.heading')).waitFor();
+  await capture(page, 'password-recovery-offline');
+});

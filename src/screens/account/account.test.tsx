@@ -1,0 +1,118 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../dev/testing';
+import { createUserStorage } from '../../services/userStorage';
+
+async function renderAccountTab(options) {
+  const app = await renderApp(options);
+  await userEvent.press(await screen.findByRole('tab', { name: 'Account' }));
+  return app;
+}
+
+async function pressButton(name) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await userEvent.press(buttons[buttons.length - 1]);
+}
+
+async function renderWithDraft() {
+  const app = await renderAccountTab({ role: 'teacher' });
+  await createUserStorage(app.device.services.storage, app.user.id).write(
+    'draft:new',
+    {},
+  );
+  return app;
+}
+
+async function signOut() {
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+}
+
+it('warns about a draft before signing out', async () => {
+  await renderWithDraft();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/Signing out discards it/)).toBeOnTheScreen();
+});
+
+it('leaves no token or draft on the device after signing out', async () => {
+  const { device } = await renderWithDraft();
+
+  await signOut();
+
+  await waitFor(async () =>
+    expect(await device.services.storage.getAllKeys()).toEqual([]),
+  );
+  expect(await device.services.secureStorage.read()).toBeNull();
+});
+
+it('signs out while offline', async () => {
+  const { setOnline } = await renderAccountTab({ role: 'student' });
+  await setOnline(false);
+
+  await signOut();
+
+  expect(screen.queryByRole('tab', { name: 'Account' })).toBeNull();
+});
+
+it('tells a student who sees their answers', async () => {
+  await renderAccountTab({ role: 'student' });
+
+  await pressButton('What’s stored and who sees it');
+
+  expect(
+    screen.getByText(/Classmates never see your answers/),
+  ).toBeOnTheScreen();
+});
+
+describe('Password recovery', () => {
+  const permission = {
+    teacherId: 'teacher-1',
+    teacherName: 'Ms. Alvarez',
+    isAllowed: true,
+  };
+  const responses = {
+    'GET /me/reset-permissions': { items: [permission] },
+    'PUT /me/reset-permissions/{teacherId}': {
+      ...permission,
+      isAllowed: false,
+    },
+    'GET /me/password-resets': {
+      items: [
+        {
+          id: 'reset-1',
+          source: 'teacher',
+          issuerName: 'Ms. Alvarez',
+          resetAt: '2026-09-03T12:00:00Z',
+        },
+      ],
+    },
+  };
+
+  it('lists each reset with its issuer', async () => {
+    await renderAccountTab({ role: 'student', responses });
+
+    await pressButton('Password recovery');
+
+    expect(
+      await screen.findByText('With a code from Ms. Alvarez'),
+    ).toBeOnTheScreen();
+  });
+
+  it("withdraws a teacher's permission", async () => {
+    const { server } = await renderAccountTab({ role: 'student', responses });
+    await pressButton('Password recovery');
+
+    await userEvent.press(
+      await screen.findByRole('switch', { name: 'Ms. Alvarez' }),
+    );
+
+    await waitFor(() =>
+      expect(
+        server.getRequests('PUT /me/reset-permissions/{teacherId}'),
+      ).toMatchObject([{ body: { isAllowed: false } }]),
+    );
+  });
+});
