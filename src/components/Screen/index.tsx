@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { createStyles, spacing, useTheme } from '../../theme';
+import { FooterHeightContext } from './BodyScrollView';
 import { Gradient } from './Gradient';
 
 interface ScreenProps extends PropsWithChildren {
@@ -13,44 +14,47 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** The frame of every screen: background, safe area, keyboard avoidance and bottom bar. */
+/** The frame of every screen: background, safe area and bottom bar. */
 export function Screen({ hasGradient = false, footer, children }: ScreenProps) {
   const { isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
   const bottomPadding = Math.max(insets.bottom, spacing.md);
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The keyboard covers the home indicator, so the bar tucks that padding behind it.
+  const keyboardOverlap = bottomPadding - spacing.md;
   return (
     <View style={styles.screen}>
       {hasGradient && !isDark && <Gradient />}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={footer ? spacing.md - bottomPadding : 0}
-        style={styles.fill}
+      <View
+        style={[
+          styles.fill,
+          {
+            paddingTop: Math.max(insets.top, spacing.sm),
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
       >
-        <View
-          style={[
-            styles.fill,
-            {
-              paddingTop: Math.max(insets.top, spacing.sm),
-              paddingLeft: insets.left,
-              paddingRight: insets.right,
-            },
-          ]}
+        <FooterHeightContext
+          value={footer ? footerHeight - keyboardOverlap : 0}
         >
           {children}
-        </View>
-        {footer ? (
-          <View
-            style={[
-              styles.footer,
-              { paddingBottom: bottomPadding, paddingHorizontal: gutter },
-            ]}
-          >
-            {footer}
-          </View>
-        ) : null}
-      </KeyboardAvoidingView>
+        </FooterHeightContext>
+      </View>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: keyboardOverlap }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            { paddingBottom: bottomPadding, paddingHorizontal: gutter },
+          ]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { BodyScrollView } from '../Screen/BodyScrollView';
 import { useScrollProps } from '../Screen/useScrollProps';
 import { Column } from '../Stack';
 import { GroupedRow } from './GroupedRow';
@@ -38,6 +39,7 @@ export function ScreenList<Item>({
   return (
     <FlashList
       {...useScrollProps(onRefresh)}
+      renderScrollComponent={BodyScrollView}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) =>

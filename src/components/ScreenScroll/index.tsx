@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
+import { BodyScrollView } from '../Screen/BodyScrollView';
 import { useScrollProps } from '../Screen/useScrollProps';
 
 interface ScreenScrollProps extends PropsWithChildren {
@@ -16,9 +17,8 @@ export function ScreenScroll({
 }: ScreenScrollProps) {
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
   return (
-    <ScrollView
+    <BodyScrollView
       {...scrollProps}
-      focusable
       contentContainerStyle={[
         contentContainerStyle,
         styles.content,
@@ -26,7 +26,7 @@ export function ScreenScroll({
       ]}
     >
       {children}
-    </ScrollView>
+    </BodyScrollView>
   );
 }
 

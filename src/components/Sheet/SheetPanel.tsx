@@ -81,7 +81,6 @@ export function SheetPanel({
           <View style={[styles.fill, styles.content]}>{children}</View>
         ) : (
           <ScrollView
-            focusable
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
