@@ -33,6 +33,7 @@ export function usePagedQuery<Item>(
     error: query.error,
     isFetching: query.isFetching,
     refetch: query.refetch,
+    hasNextPage: query.hasNextPage,
     loadNextPage() {
       if (query.hasNextPage && !query.isFetching) {
         query.fetchNextPage();

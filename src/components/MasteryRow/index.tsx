@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { limits, type Schemas } from '../../services/api';
+import { PercentBarRow } from '../PercentBarRow';
+
+interface MasteryRowProps {
+  mastery: Schemas['Mastery'];
+  /** Adds the points earned and possible to "Not enough data". */
+  hasPoints?: boolean;
+  onPress?: () => void;
+}
+
+export function MasteryRow({ mastery, hasPoints, onPress }: MasteryRowProps) {
+  const { t } = useTranslation('mastery');
+  const countText = t('questionsSoFar', {
+    questionCount: mastery.questionCount,
+    minimum: limits.minMasteryQuestions,
+  });
+  const pointsText = t('points', {
+    earned: mastery.earnedPoints,
+    count: mastery.possiblePoints,
+  });
+  const caption = hasPoints ? `${countText} · ${pointsText}` : countText;
+  return (
+    <PercentBarRow
+      prefix={mastery.code}
+      title={mastery.description}
+      percent={mastery.masteryPct}
+      placeholder={t('notEnoughData')}
+      caption={mastery.masteryPct === null ? caption : undefined}
+      onPress={onPress}
+    />
+  );
+}
