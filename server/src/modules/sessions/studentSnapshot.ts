@@ -71,7 +71,7 @@ export async function getStudentSnapshot(
   studentId: string,
   sessionId: string,
 ) {
-  const { studentSnapshotQuery, clock } = context;
+  const { db, studentSnapshotQuery, clock } = context;
   let rows = await studentSnapshotQuery.execute({ studentId, sessionId });
   const { state, startedAt = null } = rows[0]?.session ?? {};
   if (state === 'live' && isPastDeadline(startedAt, clock.now())) {
