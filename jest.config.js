@@ -18,7 +18,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',
   ],
-  setupFilesAfterEnv: ['./dev/testing/setUpJest.ts'],
+  setupFilesAfterEnv: ['./dev/testing/setUpJest.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,

@@ -1,9 +1,4 @@
-import {
-  clearInterval,
-  clearTimeout,
-  setInterval,
-  setTimeout,
-} from 'node:timers';
+/* eslint-env jest */
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -22,9 +17,9 @@ setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
 // The query cache's garbage collection timers would keep Jest running for five minutes.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
+  clearTimeout: timer => clearTimeout(timer),
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval,
+  clearInterval: timer => clearInterval(timer),
 });
