@@ -29,7 +29,7 @@ export type TeacherRoutes = {
   /** Without `assessmentId`, a new assessment. */
   AssessmentEditor: { assessmentId?: string };
 
-  LiveSession: { sessionId: string };
+  LiveSession: { sessionId: string; isPresenting?: boolean };
 
   SessionResults: { sessionId: string };
   ClassAnalytics: { classId: string };

@@ -10,17 +10,18 @@ export function createRefreshQueue(
 ) {
   const fetchOrJoin = () =>
     queryClient.invalidateQueries(filters, { cancelRefetch: false });
-  let isQueued = false;
+  let queuedRefresh: Promise<void> | undefined;
 
-  return async function queueRefresh() {
-    if (isQueued) {
-      return;
-    }
-    if (queryClient.isFetching(filters) > 0) {
-      isQueued = true;
-      await fetchOrJoin();
-      isQueued = false;
-    }
+  async function refreshAfterCurrentFetch() {
     await fetchOrJoin();
+    queuedRefresh = undefined;
+    await fetchOrJoin();
+  }
+
+  return function queueRefresh(): Promise<void> {
+    if (queryClient.isFetching(filters) > 0) {
+      queuedRefresh ??= refreshAfterCurrentFetch();
+    }
+    return queuedRefresh ?? fetchOrJoin();
   };
 }

@@ -1,11 +1,9 @@
-import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateSessionQuestion } from '../../hooks/queries/useRegrade';
 import type { SessionQuestion } from '../../utils/liveSession/types';
 import { submitForm } from '../../utils/validation';
 import { CorrectAnswerField } from '../CorrectAnswerField';
-import { Sheet } from '../Sheet';
-import { SubmitButton } from '../SubmitButton';
+import { FormSheet } from '../FormSheet';
 import { Text } from '../Text';
 
 interface CorrectAnswerSheetProps {
@@ -15,7 +13,6 @@ interface CorrectAnswerSheetProps {
   question: SessionQuestion;
 }
 
-/** The form is outside the sheet, so what was typed is still there when it reopens. */
 export function CorrectAnswerSheet({
   isVisible,
   onClose,
@@ -28,23 +25,22 @@ export function CorrectAnswerSheet({
     questionId: question.id,
   });
   return (
-    <Form<{ correct?: string }>
+    <FormSheet<{ correct?: string }>
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('regrade.correctAnswer')}
+      submitLabel={t('regrade.submit')}
       initialValues={{ correct: question.correct ?? undefined }}
       onSubmit={({ correct = '' }) =>
         submitForm(updateQuestion.mutateAsync({ correct }).then(onClose))
       }
     >
       {() => (
-        <Sheet
-          isVisible={isVisible}
-          onClose={onClose}
-          title={t('regrade.correctAnswer')}
-          footer={<SubmitButton label={t('regrade.submit')} />}
-        >
+        <>
           <Text isSecondary>{t('regrade.keyHint')}</Text>
           <CorrectAnswerField question={question} />
-        </Sheet>
+        </>
       )}
-    </Form>
+    </FormSheet>
   );
 }

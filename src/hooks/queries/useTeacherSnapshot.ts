@@ -68,7 +68,7 @@ export function useSessionOutline(sessionId: string) {
   return { data, error: error ?? failureReason, isFetching: false, refetch };
 }
 
-/** Reads part of the snapshot that an ancestor loaded, and re-renders only when that part changes. */
+/** Reads part of the snapshot, and re-renders only when that part changes. */
 export function useSnapshotSelector<Value>(
   sessionId: string,
   select: (snapshot: Snapshot) => Value,
@@ -84,7 +84,7 @@ export function useSnapshotSelector<Value>(
 /** Empty for a question that has no run yet. */
 export function useRunTiles(sessionId: string, runId: string | undefined) {
   const tiles = useSnapshotSelector(sessionId, snapshot =>
-    runId ? selectRunTiles(snapshot, runId) : NO_TILES,
+    selectRunTiles(snapshot, runId),
   );
   return tiles ?? NO_TILES;
 }

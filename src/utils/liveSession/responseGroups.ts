@@ -97,3 +97,34 @@ export function formatLetteredAnswer(
   const hasLetter = question.type === 'mc' && option.label !== option.letter;
   return hasLetter ? `${option.letter} · ${option.label}` : option.label;
 }
+
+/** The wrong answer that the most students share, if any two share one. */
+export function findCommonMistake(tiles: Tile[]): ResponseGroup | undefined {
+  return groupResponses(tiles).find(
+    group => group.state === 'wrong' && group.studentIds.length > 1,
+  );
+}
+
+export interface InterventionGroup {
+  key: string;
+  state: TileState;
+  /** Null for the students who are correct, and for those who have not answered. */
+  answer: string | null;
+  studentIds: string[];
+}
+
+/** One group per wrong or unscored answer, then those yet to answer, then those who got it. */
+export function getInterventionGroups(tiles: Tile[]): InterventionGroup[] {
+  const answerGroups = groupResponses(tiles)
+    .filter(group => group.state !== 'correct')
+    .map(group => ({ ...group, key: `answer:${group.normalizedAnswer}` }));
+  const stateGroups = (['waiting', 'correct'] as const).map(state => ({
+    key: state,
+    state,
+    answer: null,
+    studentIds: getStudentIds(tiles, state),
+  }));
+  return [...answerGroups, ...stateGroups].filter(
+    group => group.studentIds.length > 0,
+  );
+}

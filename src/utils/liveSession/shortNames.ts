@@ -42,34 +42,30 @@ function findUniquePrefix(lastName: string, otherLastNames: string[]) {
   return null;
 }
 
-/** A distinct short name for each student, by id: "Ava", "Sam K.", "Sam Ri.", "Lee 2". */
-export function getShortNames(
-  students: SessionStudent[],
-): Map<string, ShortName> {
-  const names = students.map(({ id, displayName }) => ({
-    id,
-    ...parseName(displayName),
+/** A distinct short name for each student: "Ava", "Sam K.", "Sam Ri.", "Lee 2". */
+export function getShortNames(students: SessionStudent[]) {
+  const names = students.map(student => ({
+    student,
+    ...parseName(student.displayName),
   }));
-  return new Map(
-    names.map(name => {
-      const { id, firstName, lastName } = name;
-      const matches = names.filter(other =>
-        isSameText(other.firstName, firstName),
-      );
-      if (matches.length === 1) {
-        return [id, { firstName, suffix: '' }];
-      }
-      const prefix = findUniquePrefix(
-        lastName,
-        matches.filter(other => other !== name).map(other => other.lastName),
-      );
-      const suffix =
-        prefix === null
-          ? String(matches.indexOf(name) + 1)
-          : prefix && `${prefix}.`;
-      return [id, { firstName, suffix }];
-    }),
-  );
+  return names.map(name => {
+    const { student, firstName, lastName } = name;
+    const matches = names.filter(other =>
+      isSameText(other.firstName, firstName),
+    );
+    if (matches.length === 1) {
+      return { student, firstName, suffix: '' };
+    }
+    const prefix = findUniquePrefix(
+      lastName,
+      matches.filter(other => other !== name).map(other => other.lastName),
+    );
+    const suffix =
+      prefix === null
+        ? String(matches.indexOf(name) + 1)
+        : prefix && `${prefix}.`;
+    return { student, firstName, suffix };
+  });
 }
 
 export function formatShortName({ firstName, suffix }: ShortName): string {

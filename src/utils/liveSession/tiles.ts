@@ -36,7 +36,10 @@ export function getQuestionRuns<Run extends QuestionRun>(
   return questionRuns.filter(run => run.questionId === questionId);
 }
 
-export function selectRunTiles(snapshot: Snapshot, runId: string): Tile[] {
+export function selectRunTiles(
+  snapshot: Snapshot,
+  runId: string | undefined,
+): Tile[] {
   return snapshot.questionRuns.find(run => run.id === runId)?.tiles ?? [];
 }
 
@@ -61,4 +64,17 @@ export function selectStudentAnswers(snapshot: Snapshot, studentId: string) {
       question,
       tile: selectCountedTile(snapshot, question.id, studentId),
     }));
+}
+
+/** `answeredCount` is the students who answered any open question, or null when none is open. */
+export function selectParticipation({ students, questionRuns }: Snapshot) {
+  const openRuns = questionRuns.filter(run => run.state === 'open');
+  const answeredIds = openRuns
+    .flatMap(run => run.tiles)
+    .filter(tile => tile.state !== 'waiting')
+    .map(tile => tile.studentId);
+  return {
+    enrolledCount: students.length,
+    answeredCount: openRuns.length > 0 ? new Set(answeredIds).size : null,
+  };
 }

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { ErrorNotice } from '../Notice';
+import type { QueryStatus } from '../QueryState';
+import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Column } from '../Stack';
+
+interface InlineQueryStateProps<Data> {
+  query: QueryStatus<Data>;
+  /** Of the skeleton. */
+  height: number;
+  children: (data: Data) => ReactNode;
+}
+
+/** A QueryState small enough for one field of a sheet. */
+export function InlineQueryState<Data>({
+  query,
+  height,
+  children,
+}: InlineQueryStateProps<Data>) {
+  const { t } = useTranslation();
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  return query.error ? (
+    <Column gap="sm">
+      <ErrorNotice error={query.error} />
+      <Button
+        size="small"
+        variant="secondary"
+        label={t('retry')}
+        isLoading={query.isFetching}
+        onPress={query.refetch}
+      />
+    </Column>
+  ) : (
+    <Skeleton>
+      <SkeletonBlock height={height} />
+    </Skeleton>
+  );
+}

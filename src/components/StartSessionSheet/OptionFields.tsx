@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '../SegmentedControl';
+import { Column } from '../Stack';
+import { SwitchRow } from '../SwitchRow';
+import type { SessionOptions } from './sessionOptions';
+
+const LAUNCH_MODES = ['sequential', 'concurrent'] as const;
+
+interface OptionFieldsProps {
+  options: SessionOptions;
+  hasAssessment: boolean;
+  onChange: (change: Partial<SessionOptions>) => void;
+}
+
+export function OptionFields({
+  options,
+  hasAssessment,
+  onChange,
+}: OptionFieldsProps) {
+  const { t } = useTranslation('live');
+  return (
+    <Column gap="xs">
+      {hasAssessment && (
+        <>
+          <SegmentedControl
+            role="radio"
+            options={LAUNCH_MODES.map(value => ({
+              value,
+              label: t(`start.launchModes.${value}`),
+            }))}
+            value={options.launchMode}
+            onChange={launchMode => onChange({ launchMode })}
+          />
+          <SwitchRow
+            title={t(`start.launchNow.${options.launchMode}`)}
+            value={options.launchesImmediately}
+            onChange={launchesImmediately => onChange({ launchesImmediately })}
+          />
+        </>
+      )}
+      <SwitchRow
+        title={t('start.feedback')}
+        subtitle={t('start.feedbackHint')}
+        value={options.showFeedback}
+        onChange={showFeedback => onChange({ showFeedback })}
+      />
+    </Column>
+  );
+}

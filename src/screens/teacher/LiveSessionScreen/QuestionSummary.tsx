@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useRunTiles } from '../../../hooks/queries/useTeacherSnapshot';
+import { formatPercent } from '../../../i18n/format';
+import { spacing, useTheme } from '../../../theme';
+import { countTiles, getPercent } from '../../../utils/liveSession/tiles';
+import { QuestionSheet } from './sheets/QuestionSheet';
+import type { QuestionView } from './types';
+import { countConnected, usePresenceText } from './usePresenceText';
+
+function Figure({ value, caption }: { value: string; caption: string }) {
+  return (
+    <Text variant="display" style={styles.figure}>
+      {value}
+      <Text variant="caption" isSecondary style={styles.caption}>
+        {' '}
+        {caption}
+      </Text>
+    </Text>
+  );
+}
+
+function RunTotals({ outline, question, run }: QuestionView) {
+  const { t } = useTranslation('live');
+  const { colors } = useTheme();
+  const counts = countTiles(useRunTiles(outline.session.id, run?.id));
+  const { enrolledCount, answeredCount, correctCount } = counts;
+  const getShare = (count: number) => getPercent(count, enrolledCount) ?? 0;
+  return (
+    <>
+      <Row isWrapping style={styles.figures}>
+        {question.isScored && (
+          <Figure
+            value={formatPercent(getPercent(correctCount, answeredCount))}
+            caption={t(
+              question.isExcluded ? 'totals.excluded' : 'totals.correct',
+            )}
+          />
+        )}
+        <Figure
+          value={formatPercent(getPercent(answeredCount, enrolledCount))}
+          caption={t('totals.answered', { answeredCount, enrolledCount })}
+        />
+      </Row>
+      <ProgressBar
+        segments={[
+          { percent: getShare(correctCount), color: colors.correct.fill },
+          { percent: getShare(counts.wrongCount), color: colors.wrong.fill },
+          {
+            percent: getShare(counts.unscoredCount),
+            color: colors.answered.fill,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+function PresenceTotals({ outline }: QuestionView) {
+  const { colors } = useTheme();
+  const percent = getPercent(countConnected(outline), outline.students.length);
+  return (
+    <>
+      <Text variant="display" style={styles.figure}>
+        {usePresenceText(outline)}
+      </Text>
+      <ProgressBar
+        segments={[{ percent: percent ?? 0, color: colors.primary }]}
+      />
+    </>
+  );
+}
+
+/** The prompt and the question's totals. Its height is bounded, so that the grid keeps its room. */
+export function QuestionSummary({ view }: { view: QuestionView }) {
+  const { t } = useTranslation('common');
+  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  const { outline, question, run } = view;
+  const prompt = question.prompt || t('quickQuestion');
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={prompt}
+        hitSlop={spacing.md}
+        onPress={() => setIsPromptVisible(true)}
+      >
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {prompt}
+        </Text>
+      </Touchable>
+      {run && <RunTotals {...view} />}
+      {!run && outline.session.state === 'live' && <PresenceTotals {...view} />}
+      <QuestionSheet
+        question={question}
+        isVisible={isPromptVisible}
+        onClose={() => setIsPromptVisible(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingTop: spacing.md, paddingBottom: 14 },
+  figures: { columnGap: spacing.lg },
+  figure: { fontSize: 28 },
+  caption: { letterSpacing: 0 },
+});

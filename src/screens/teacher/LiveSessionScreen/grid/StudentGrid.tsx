@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../../../theme';
+import { getShortNames } from '../../../../utils/liveSession/shortNames';
+import type { SessionStudent } from '../../../../utils/liveSession/types';
+import type { PaneProps, QuestionView } from '../types';
+import { getGridLayout, TILE_GAP } from './gridLayout';
+import { StudentTile } from './StudentTile';
+import type { DisplayState } from './tileAppearance';
+
+function getUnansweredState(
+  { outline, run }: QuestionView,
+  student: SessionStudent,
+): DisplayState {
+  if (outline.session.state === 'ended') {
+    return 'waiting';
+  }
+  if (!student.isConnected) {
+    return 'away';
+  }
+  return run ? 'waiting' : 'here';
+}
+
+export function StudentGrid({ view, header, onSelectStudent }: PaneProps) {
+  const { session, students, flags } = view.outline;
+  const { fontScale, ...windowSize } = useWindowDimensions();
+  // The window stands in until the first layout.
+  const [size, setSize] = useState({ width: windowSize.width, height: 0 });
+  const namedStudents = useMemo(() => getShortNames(students), [students]);
+  const flaggedIds = new Set(flags.map(flag => flag.studentId));
+  const { columnCount, tileHeight } = getGridLayout({
+    width: size.width - 2 * spacing.lg,
+    height: header ? 0 : size.height,
+    studentCount: students.length,
+    fontScale,
+  });
+  return (
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <FlashList
+        data={namedStudents}
+        numColumns={columnCount}
+        keyExtractor={({ student }) => student.id}
+        renderItem={({ item: { student, firstName, suffix } }) => (
+          <StudentTile
+            firstName={firstName}
+            suffix={suffix}
+            sessionId={session.id}
+            runId={view.run?.id}
+            question={view.question}
+            student={student}
+            unansweredState={getUnansweredState(view, student)}
+            isFlagged={flaggedIds.has(student.id)}
+            height={tileHeight}
+            onPress={onSelectStudent}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg - TILE_GAP / 2 },
+  header: { paddingHorizontal: TILE_GAP / 2 },
+});

@@ -1,0 +1,43 @@
+import { sizes } from '../../../../theme';
+
+export const TILE_GAP = 6;
+/** Tile text grows up to this scale; the tiles grow with it. */
+export const MAX_TILE_FONT_SCALE = 1.5;
+
+const MIN_TILE_WIDTH = 64;
+const MAX_TILE_WIDTH = 120;
+const PREFERRED_TILE_HEIGHT = 54;
+const MAX_TILE_HEIGHT = 68;
+
+interface GridSpace {
+  width: number;
+  height: number;
+  studentCount: number;
+  fontScale: number;
+}
+
+/** The largest tiles with which the class fits without scrolling, or else the smallest. */
+export function getGridLayout(space: GridSpace) {
+  const scale = Math.min(Math.max(space.fontScale, 1), MAX_TILE_FONT_SCALE);
+  const countColumns = (tileWidth: number) =>
+    (space.width + TILE_GAP) / (tileWidth * scale + TILE_GAP);
+  const getFittingHeight = (columnCount: number) =>
+    space.height / Math.ceil(space.studentCount / columnCount) - TILE_GAP;
+
+  const maxColumnCount = Math.max(1, Math.floor(countColumns(MIN_TILE_WIDTH)));
+  let columnCount = Math.min(
+    maxColumnCount,
+    Math.ceil(countColumns(MAX_TILE_WIDTH)),
+  );
+  while (
+    columnCount < maxColumnCount &&
+    getFittingHeight(columnCount) < PREFERRED_TILE_HEIGHT * scale
+  ) {
+    columnCount += 1;
+  }
+  const tileHeight = Math.max(
+    sizes.touchTarget * scale,
+    Math.min(MAX_TILE_HEIGHT * scale, getFittingHeight(columnCount)),
+  );
+  return { columnCount, tileHeight: Math.floor(tileHeight) };
+}

@@ -1,0 +1,125 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SegmentedControl } from '../../../../components/SegmentedControl';
+import { Column, Row } from '../../../../components/Stack';
+import { useLayout } from '../../../../hooks/useLayout';
+import { spacing } from '../../../../theme';
+import { InsightBar } from '../grid/InsightBar';
+import { StudentGrid } from '../grid/StudentGrid';
+import { QuestionSummary } from '../QuestionSummary';
+import type { PaneProps } from '../types';
+import { AnswersPane } from './AnswersPane';
+import { EmptyRosterPane } from './EmptyRosterPane';
+import { GroupsPane } from './GroupsPane';
+import { OverviewPane } from './OverviewPane';
+
+const PANES = {
+  students: StudentGrid,
+  overview: OverviewPane,
+  answers: AnswersPane,
+  groups: GroupsPane,
+};
+
+type PaneName = keyof typeof PANES;
+
+const ANSWER_PANE_NAMES: PaneName[] = ['answers', 'groups'];
+
+/** In a shorter window, a pinned summary would leave too little room for the pane. */
+const MIN_PINNED_HEIGHT = 700;
+
+interface TabbedPaneProps extends PaneProps {
+  names: PaneName[];
+  selectedName: PaneName;
+  onSelect: (name: PaneName) => void;
+  hasSummary: boolean;
+  bottomBar?: ReactElement;
+}
+
+function TabbedPane({
+  names,
+  selectedName,
+  onSelect,
+  hasSummary,
+  bottomBar,
+  ...paneProps
+}: TabbedPaneProps) {
+  const { t } = useTranslation('live');
+  const { height, fontScale } = useWindowDimensions();
+  const { view } = paneProps;
+  const isPinned = height / fontScale >= MIN_PINNED_HEIGHT;
+  const name = names.includes(selectedName) ? selectedName : 'students';
+  const isRosterMissing =
+    view.outline.students.length === 0 && !ANSWER_PANE_NAMES.includes(name);
+  const Pane = isRosterMissing ? EmptyRosterPane : PANES[name];
+  const header = (
+    <Column gap="sm" style={styles.header}>
+      {hasSummary && <QuestionSummary view={view} />}
+      {names.length > 1 && (
+        <SegmentedControl
+          options={names.map(value => ({ value, label: t(`tabs.${value}`) }))}
+          value={name}
+          onChange={onSelect}
+        />
+      )}
+    </Column>
+  );
+  return (
+    <Column isFlexible>
+      {isPinned && <View style={styles.padded}>{header}</View>}
+      <Pane {...paneProps} header={isPinned ? undefined : header} />
+      {bottomBar && (
+        <View style={[styles.padded, styles.bottomBar]}>{bottomBar}</View>
+      )}
+    </Column>
+  );
+}
+
+interface SessionPanesProps extends PaneProps {
+  /** Takes the insight bar's position, so that no tile moves when it appears. */
+  notice: ReactElement | undefined;
+}
+
+/** One pane at a time on a phone; the grid beside the answers on a tablet. */
+export function SessionPanes({ notice, ...paneProps }: SessionPanesProps) {
+  const { isWide } = useLayout();
+  const [mainName, setMainName] = useState<PaneName>('students');
+  const [sideName, setSideName] = useState<PaneName>('answers');
+  const { view } = paneProps;
+  const studentPaneNames: PaneName[] =
+    view.outline.session.launchMode === 'concurrent'
+      ? ['students', 'overview']
+      : ['students'];
+  const showGroups = () => (isWide ? setSideName : setMainName)('groups');
+  const insightBar =
+    mainName === 'students' && view.outline.students.length > 0 ? (
+      <InsightBar view={view} onShowGroups={showGroups} />
+    ) : undefined;
+  return (
+    <Row isFlexible align="stretch">
+      <TabbedPane
+        {...paneProps}
+        hasSummary
+        names={[...studentPaneNames, ...(isWide ? [] : ANSWER_PANE_NAMES)]}
+        selectedName={mainName}
+        onSelect={setMainName}
+        bottomBar={notice ?? insightBar}
+      />
+      {isWide && (
+        <TabbedPane
+          {...paneProps}
+          hasSummary={false}
+          names={ANSWER_PANE_NAMES}
+          selectedName={sideName}
+          onSelect={setSideName}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: spacing.lg },
+  header: { paddingTop: spacing.xs, paddingBottom: 5 },
+  bottomBar: { paddingTop: 3, paddingBottom: 6 },
+});
