@@ -38,7 +38,7 @@ runScript(async () => {
     .map(student => student.accountName)
     .filter(name => simulatedNames.includes(name));
   console.log(
-    `${names.length} students are joining "${session.title}" in ${session.className}. ${DEMO_STUDENT_NAME} is left for you to play.`,
+    `${names.length} students are joining "${session.title}" in ${session.className}. The simulator never answers for ${DEMO_STUDENT_NAME}, so you can.`,
   );
   const loadAnswerOptions = createAnswerOptionsLoader(teacher, session.id);
   await Promise.all(

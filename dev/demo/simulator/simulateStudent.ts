@@ -11,7 +11,11 @@ const MIN_THINKING_MS = 2000;
 const MAX_EXTRA_THINKING_MS = 18_000;
 // Students do better when a question is asked again after discussion.
 const REPEAT_BONUS = 0.2;
+// Long enough for the development server to restart.
+const RETRY_DELAY_MS = 2000;
+const MAX_FAILURE_COUNT = 10;
 
+const LOST_ACCESS_CODES = ['removedFromClass', 'notFound', 'invalidToken'];
 const REFETCH_EVENTS = ['questionOpened', 'sessionEnded', 'enrollmentChanged'];
 
 /** Takes part as the app does, and resolves when the session ends or the student is removed. */
@@ -27,6 +31,7 @@ export async function simulateStudent(
     auth: { token: client.token },
     forceNew: true,
   });
+  let failureCount = 0;
   let isStale = false;
   let wakeUp = () => {};
 
@@ -80,21 +85,24 @@ export async function simulateStudent(
       ({ questionRun, response }) => questionRun.state === 'open' && !response,
     );
     await (question ? answerQuestion(question) : waitUntilStale());
+    failureCount = 0;
     return true;
   }
 
+  /** Returns false when the student has lost access, and throws when the server keeps failing. */
   async function handleError(error: unknown) {
     const code = getErrorCode(error);
-    if (
-      code === 'removedFromClass' ||
-      code === 'notFound' ||
-      code === 'invalidToken'
-    ) {
+    if (code && LOST_ACCESS_CODES.includes(code)) {
       return false;
     }
     if (code !== 'questionRunClosed') {
-      console.warn(`${name}: ${error}; retrying`);
-      await wait(MIN_THINKING_MS);
+      failureCount += 1;
+      if (failureCount > MAX_FAILURE_COUNT) {
+        throw new Error(
+          `${name} stopped after ${failureCount} failed requests: ${error}`,
+        );
+      }
+      await wait(RETRY_DELAY_MS);
     }
     return true;
   }
@@ -102,11 +110,15 @@ export async function simulateStudent(
   socket.on('connect', () =>
     socket.emit('joinSession', { sessionId }, requestRefetch),
   );
+  socket.on('disconnect', requestRefetch);
   REFETCH_EVENTS.forEach(eventName => socket.on(eventName, requestRefetch));
-  let isTakingPart = true;
-  while (isTakingPart) {
-    isTakingPart = await takeTurn().catch(handleError);
+  try {
+    let isTakingPart = true;
+    while (isTakingPart) {
+      isTakingPart = await takeTurn().catch(handleError);
+    }
+  } finally {
+    socket.disconnect();
   }
-  socket.disconnect();
   await client.post('/auth/logout').catch(handleError);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cursorSchema } from '../../http/cursor.ts';
 import {
   createListSchema,
   createPageSchema,
@@ -45,7 +46,7 @@ export const flagUpdateSchema = z
 export const flagQuerySchema = z.object({
   studentId: idSchema.optional(),
   resolved: z.enum(['true', 'false']).optional(),
-  cursor: idSchema.optional(),
+  cursor: cursorSchema.optional(),
 });
 
 const flagEventSchema = z

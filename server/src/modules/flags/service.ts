@@ -3,6 +3,7 @@ import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { flags } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
+import { formatCursor } from '../../http/cursor.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
 import { getOwnedClass, lockOwnedClass } from '../classes/access.ts';
 import { listEnrolledStudents } from '../sessions/roster.ts';
@@ -110,10 +111,13 @@ export async function listFlags(
     studentId ? eq(flags.studentId, studentId) : undefined,
     resolved ? eq(flags.resolved, resolved === 'true') : undefined,
     cursor
-      ? sql`(${flags.createdAt}, ${flags.id}) < (select created_at, id from flags where id = ${cursor})`
+      ? sql`(${flags.createdAt}, ${flags.id}) < (${cursor.instant}, ${cursor.id})`
       : undefined,
   ).limit(PAGE_SIZE + 1);
   const items = rows.slice(0, PAGE_SIZE);
   const lastItem = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
-  return { items, nextCursor: lastItem?.id ?? null };
+  return {
+    items,
+    nextCursor: lastItem ? formatCursor(lastItem.createdAt, lastItem.id) : null,
+  };
 }
