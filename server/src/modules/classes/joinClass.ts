@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
-import { getFirstRow, type Database } from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
 import { classes, enrollments } from '../../db/schema/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { limits } from '../../limits.ts';
-import { isEnrolledIn } from './access.ts';
+import { isEnrolledIn, requireClass } from './access.ts';
 import { notifyEnrollmentChanged } from './notifications.ts';
 import { listStudentClasses } from './queries.ts';
 
@@ -59,10 +59,7 @@ function enrollByCode(
         target: [enrollments.classId, enrollments.studentId],
         set: { removedAt: null },
       });
-    const studentClasses = await listStudentClasses(transaction, studentId);
-    return getFirstRow(
-      studentClasses.filter(({ id }) => id === schoolClass.id),
-    );
+    return schoolClass;
   });
 }
 
@@ -71,17 +68,21 @@ export async function joinClass(
   studentId: string,
   joinCode: string,
 ) {
-  const studentClass = await context.rateLimiters.failedJoinCodes.limitFailures(
+  const schoolClass = await context.rateLimiters.failedJoinCodes.limitFailures(
     studentId,
     () => enrollByCode(context, studentId, joinCode),
   );
-  if (!studentClass) {
+  if (!schoolClass) {
     throw new ApiError('unknownJoinCode', 'joinCode matches no class');
   }
-  notifyEnrollmentChanged(context, studentClass.teacherId, {
-    classId: studentClass.id,
+  notifyEnrollmentChanged(context, schoolClass.teacherId, {
+    classId: schoolClass.id,
     studentId,
     isEnrolled: true,
   });
-  return studentClass;
+  const studentClasses = await listStudentClasses(context.db, studentId);
+  return requireClass(
+    studentClasses.filter(({ id }) => id === schoolClass.id),
+    schoolClass.id,
+  );
 }

@@ -17,6 +17,7 @@ import {
   sessions,
   users,
 } from '../../db/schema/index.ts';
+import { getStudentClassAverages } from '../analytics/studentScores.ts';
 import { isEnrolledIn, isOwnedClass, requireClass } from './access.ts';
 
 export const naturalCollator = new Intl.Collator('en', { numeric: true });
@@ -84,7 +85,10 @@ export async function listStudentClasses(db: Database, studentId: string) {
       and(eq(enrollments.studentId, studentId), isNull(enrollments.removedAt)),
     )
     .orderBy(enrollments.joinedAt, classes.id);
-  return rows.toSorted(comparePeriods);
+  const averages = await getStudentClassAverages(db, studentId);
+  return rows
+    .map(row => ({ ...row, averagePct: averages.get(row.id) ?? null }))
+    .toSorted(comparePeriods);
 }
 
 export async function findLiveSessionId(db: Database, classId: string) {

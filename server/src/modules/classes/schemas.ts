@@ -36,6 +36,10 @@ export const studentClassSchema = z
     teacherId: idSchema.nullable(),
     teacherName: z.string().nullable(),
     joinedAt: instantSchema,
+    averagePct: z
+      .number()
+      .nullable()
+      .describe("The mean of the student's own session scores"),
   })
   .meta({ id: 'StudentClass' });
 
