@@ -24,7 +24,10 @@ export type TeacherRoutes = {
   TeacherTabs: NavigatorScreenParams<TeacherTabRoutes> | undefined;
 
   ClassEditor: { classId: string };
+  ClassCode: { classId: string };
   Orgs: undefined;
+  OrgDetail: { orgId: string };
+  SharedAssessment: { assessmentId: string };
 
   /** Without `assessmentId`, a new assessment. */
   AssessmentEditor: { assessmentId?: string };

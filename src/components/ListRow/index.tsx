@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from '../Touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'disabled'
+  'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
 > {
   title: string;
   subtitle?: string;

@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Org } from '../../hooks/queries/useOrgs';
+import { useSheets } from '../../hooks/useSheets';
 import { useTheme } from '../../theme';
 import {
+  describeOrg,
   getOrgSharing,
   ORG_TYPES,
   PRIVATE_SHARING,
@@ -28,9 +30,10 @@ interface ScopeOptionsProps {
 export function ScopeOptions({ orgs, value, onChange }: ScopeOptionsProps) {
   const { t } = useTranslation(['sharing', 'orgs']);
   const { colors } = useTheme();
-  const [sheet, setSheet] = useState<'menu' | 'join' | 'create' | null>(null);
+  const { openSheet, closeSheet, getSheetProps } = useSheets<
+    'menu' | 'join' | 'create'
+  >();
   const [newOrgType, setNewOrgType] = useState<Org['type']>('school');
-  const closeSheet = () => setSheet(null);
 
   function selectNewOrg(org: Org) {
     closeSheet();
@@ -44,13 +47,7 @@ export function ScopeOptions({ orgs, value, onChange }: ScopeOptionsProps) {
         key={shareOrgId ?? shareScope}
         leading={<ScopeIcon scope={shareScope} />}
         title={org?.name ?? t(`scopes.${shareScope}`)}
-        subtitle={
-          org &&
-          t('orgs:summary', {
-            type: t(`orgs:types.${org.type}`),
-            count: org.memberCount,
-          })
-        }
+        subtitle={org && describeOrg(org)}
         isSelected={
           value.shareScope === shareScope && value.shareOrgId === shareOrgId
         }
@@ -75,7 +72,7 @@ export function ScopeOptions({ orgs, value, onChange }: ScopeOptionsProps) {
         }
         onPress={() => {
           setNewOrgType(type);
-          setSheet('menu');
+          openSheet('menu');
         }}
       />
     );
@@ -87,30 +84,24 @@ export function ScopeOptions({ orgs, value, onChange }: ScopeOptionsProps) {
       {ORG_TYPES.map(renderOrgOptions)}
       {renderOption(PUBLIC_SHARING)}
       <MenuSheet
-        isVisible={sheet === 'menu'}
-        onClose={closeSheet}
+        {...getSheetProps('menu')}
         title={t(`scopes.${newOrgType}`)}
         items={[
           {
             icon: KeyRound,
             title: t('orgs:join.title'),
-            onPress: () => setSheet('join'),
+            onPress: () => openSheet('join'),
           },
           {
             icon: Plus,
-            title: t('orgs:create.action'),
-            onPress: () => setSheet('create'),
+            title: t('orgs:create.title'),
+            onPress: () => openSheet('create'),
           },
         ]}
       />
-      <JoinOrgSheet
-        isVisible={sheet === 'join'}
-        onClose={closeSheet}
-        onJoined={selectNewOrg}
-      />
+      <JoinOrgSheet {...getSheetProps('join')} onJoined={selectNewOrg} />
       <CreateOrgSheet
-        isVisible={sheet === 'create'}
-        onClose={closeSheet}
+        {...getSheetProps('create')}
         initialType={newOrgType}
         onCreated={selectNewOrg}
       />

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api';
+import { upsertById } from '../../utils/lists';
 import { useApi } from '../contexts';
 import { useServerEvent } from '../useServerEvent';
 import { queryRoots, useRefreshRoots } from './queryRoots';
@@ -52,6 +53,10 @@ function useClassMutation<Variables = void>(
     mutationFn,
     onSuccess: schoolClass => {
       queryClient.setQueryData(getClassKey(schoolClass.id), schoolClass);
+      queryClient.setQueryData<Class[]>(
+        classListKey,
+        classes => classes && upsertById(classes, schoolClass),
+      );
       refreshRoots('classes');
     },
   });

@@ -5,6 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api';
+import { upsertById } from '../../utils/lists';
 import { useApi } from '../contexts';
 import { queryRoots, useRefreshRoots } from './queryRoots';
 
@@ -55,8 +56,9 @@ function useOrgMutation<Variables = void>(
     mutationFn,
     onSuccess: org => {
       queryClient.setQueryData(getOrgKey(org.id), org);
-      queryClient.setQueryData<Org[]>(orgListKey, orgs =>
-        orgs?.every(({ id }) => id !== org.id) ? [...orgs, org] : orgs,
+      queryClient.setQueryData<Org[]>(
+        orgListKey,
+        orgs => orgs && upsertById(orgs, org),
       );
       refreshRoots('orgs', 'sharedAssessments');
     },

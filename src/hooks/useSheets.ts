@@ -1,0 +1,14 @@
+import { useState } from 'react';
+
+/** Tracks which one of several sibling sheets is open. */
+export function useSheets<Name extends string>() {
+  const [openName, setOpenName] = useState<Name | null>(null);
+  return {
+    openSheet: (name: Name) => setOpenName(name),
+    closeSheet: () => setOpenName(null),
+    getSheetProps: (name: Name) => ({
+      isVisible: openName === name,
+      onClose: () => setOpenName(null),
+    }),
+  };
+}

@@ -1,0 +1,30 @@
+import { NavigationHeader } from '../../../components/NavigationHeader';
+import { getVisibleData, QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { ScreenScroll } from '../../../components/ScreenScroll';
+import { useOrg } from '../../../hooks/queries/useOrgs';
+import type { ScreenProps } from '../../../navigation/routes';
+import { describeOrg } from '../../../utils/sharing';
+import { MemberList } from './MemberList';
+import { OrgMenu } from './OrgMenu';
+
+export function OrgDetailScreen({ route }: ScreenProps<'OrgDetail'>) {
+  const query = useOrg(route.params.orgId);
+  const org = getVisibleData(query);
+  return (
+    <Screen>
+      <NavigationHeader
+        title={org?.name}
+        subtitle={org && describeOrg(org)}
+        action={org && <OrgMenu org={org} />}
+      />
+      {org ? (
+        <MemberList org={org} onRefresh={query.refetch} />
+      ) : (
+        <ScreenScroll>
+          <QueryState query={query}>{() => null}</QueryState>
+        </ScreenScroll>
+      )}
+    </Screen>
+  );
+}
