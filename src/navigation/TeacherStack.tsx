@@ -2,7 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFlagEvents } from '../hooks/queries/useFlags';
 import { PasswordRecoveryScreen } from '../screens/account/PasswordRecoveryScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { ClassCodeScreen } from '../screens/teacher/ClassCodeScreen';
+import { ClassEditorScreen } from '../screens/teacher/ClassEditorScreen';
 import { LiveSessionScreen } from '../screens/teacher/LiveSessionScreen';
+import { OrgDetailScreen } from '../screens/teacher/OrgDetailScreen';
+import { OrgsScreen } from '../screens/teacher/OrgsScreen';
+import { SharedAssessmentScreen } from '../screens/teacher/SharedAssessmentScreen';
 import { slideUpOptions, stackOptions } from './navigatorOptions';
 import type { AccountRoutes, TeacherRoutes } from './routes';
 import { TeacherTabs } from './TeacherTabs';
@@ -16,6 +21,18 @@ export function TeacherStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="TeacherTabs" component={TeacherTabs} />
+      <Stack.Screen name="ClassEditor" component={ClassEditorScreen} />
+      <Stack.Screen
+        name="ClassCode"
+        component={ClassCodeScreen}
+        options={slideUpOptions}
+      />
+      <Stack.Screen name="Orgs" component={OrgsScreen} />
+      <Stack.Screen name="OrgDetail" component={OrgDetailScreen} />
+      <Stack.Screen
+        name="SharedAssessment"
+        component={SharedAssessmentScreen}
+      />
       <Stack.Screen
         name="LiveSession"
         component={LiveSessionScreen}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useStoredState } from '../../hooks/useStoredState';
@@ -31,8 +32,11 @@ export function useAssessmentFilters(storageKey: string) {
 
 export function AssessmentFilterBar({
   state: { filters, search, changeFilters },
+  children,
 }: {
   state: ReturnType<typeof useAssessmentFilters>;
+  /** Further chips, placed first. */
+  children?: ReactNode;
 }) {
   const { t } = useTranslation(['assessments', 'common']);
   return (
@@ -43,6 +47,7 @@ export function AssessmentFilterBar({
         onChangeText={search.setText}
       />
       <ChipRow>
+        {children}
         <SelectChip
           title={t('filters.kind')}
           anyLabel={t('filters.anyKind')}

@@ -106,14 +106,10 @@ export function useJoinClass() {
 /** Keeps class lists, rosters and their counts current. Mounted once, for both roles. */
 export function useClassSync() {
   const refreshRoots = useRefreshRoots();
-  const refreshClasses = () => refreshRoots('classes');
   useServerEvent('classChanged', () =>
     refreshRoots('classes', 'liveSessions', 'analytics'),
   );
   useServerEvent('enrollmentChanged', () =>
     refreshRoots('classes', 'analytics', 'flags'),
   );
-  useServerEvent('flagCreated', refreshClasses);
-  useServerEvent('flagUpdated', refreshClasses);
-  useServerEvent('flagDeleted', refreshClasses);
 }

@@ -1,13 +1,9 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api';
 import { upsertById } from '../../utils/lists';
 import { useApi } from '../contexts';
 import { queryRoots, useRefreshRoots } from './queryRoots';
+import { usePagedQuery } from './usePagedQuery';
 
 export type Org = Schemas['Org'];
 export type OrgMember = Schemas['OrgMember'];
@@ -33,17 +29,9 @@ export function useOrg(id: string) {
 
 export function useOrgMembers(id: string) {
   const api = useApi();
-  return useInfiniteQuery({
-    queryKey: [queryRoots.orgs, id, 'members'],
-    queryFn: ({ pageParam }) =>
-      api.get('/orgs/{id}/members', {
-        path: { id },
-        query: { cursor: pageParam || undefined },
-      }),
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
-  });
+  return usePagedQuery([queryRoots.orgs, id, 'members'], cursor =>
+    api.get('/orgs/{id}/members', { path: { id }, query: { cursor } }),
+  );
 }
 
 /** Writes the result to the cache at once, so that a new org can be selected before the refetch. */

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { CodeCard } from '../../../components/CodeCard';
 import { EmptyState } from '../../../components/EmptyState';
+import { FlagList } from '../../../components/FlagList';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
 import { ScreenList } from '../../../components/ScreenList';

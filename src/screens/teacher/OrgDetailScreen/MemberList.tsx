@@ -69,10 +69,9 @@ export function MemberList({ org, onRefresh }: MemberListProps) {
             <SectionHeader title={t('members')} />
           </>
         }
-        footer={<NextPageFooter query={members} />}
         placeholder={<QueryState query={members}>{() => null}</QueryState>}
         onRefresh={() => Promise.all([onRefresh(), members.refetch()])}
-        onEndReached={() => members.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={members.loadNextPage}
       />
       {selectedMember && (
         <RemovePersonSheet
