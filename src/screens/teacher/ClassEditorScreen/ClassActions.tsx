@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Stack';
+import { StartSessionSheet } from '../../../components/StartSessionSheet';
 import { useRestoreClass, type Class } from '../../../hooks/queries/useClasses';
 import { useLayout } from '../../../hooks/useLayout';
 import { showErrorToast } from '../../../store/toastStore';

@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { ClassSessionList } from '../../../components/ClassSessionList';
 import { CodeCard } from '../../../components/CodeCard';
 import { EmptyState } from '../../../components/EmptyState';
 import { FlagList } from '../../../components/FlagList';

@@ -10,6 +10,8 @@ import { QueryState } from '../../../components/QueryState';
 import { RecoveryCodePrompt } from '../../../components/RecoveryCodePrompt';
 import { Screen } from '../../../components/Screen';
 import { ScreenScroll } from '../../../components/ScreenScroll';
+import { StartSessionSheet } from '../../../components/StartSessionSheet';
+import { TeacherLiveBanner } from '../../../components/TeacherLiveBanner';
 import { useCurrentUser } from '../../../hooks/contexts';
 import { useClasses } from '../../../hooks/queries/useClasses';
 import { ArchivedClasses } from './ArchivedClasses';
@@ -53,6 +55,7 @@ export function TeacherHomeScreen() {
             )
           }
         />
+        <TeacherLiveBanner />
         <QueryState query={classes}>
           {items => (
             <>
