@@ -1,0 +1,90 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createErrorResponse, renderApp } from '../../../../dev/testing';
+import {
+  buildClass,
+  buildRosterStudent,
+} from '../../../../dev/testing/classFixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
+
+async function renderClassEditor(responses = {}) {
+  const app = await renderApp({
+    role: 'teacher',
+    responses: {
+      'GET /classes': { items: [buildClass()] },
+      'GET /classes/{id}': buildClass(),
+      'GET /classes/{id}/students': { items: [buildRosterStudent()] },
+      'DELETE /classes/{id}/students/{studentId}': () => undefined,
+      ...responses,
+    },
+  });
+  await pressButton(/^Period 3 Math/);
+  return app;
+}
+
+it('shares an invitation with the code', async () => {
+  const { device } = await renderClassEditor();
+
+  await pressButton('Share');
+
+  expect(device.state.sharedTexts).toEqual([expect.stringContaining('K7M2QX')]);
+});
+
+it('keeps the screen awake while the code is on the board', async () => {
+  const { device } = await renderClassEditor();
+
+  await pressButton('Show the class');
+
+  await screen.findByText('1 student has joined');
+  expect(device.state.isKeepAwakeActive).toBe(true);
+});
+
+it('keeps the code when a student is removed without the option', async () => {
+  const { server } = await renderClassEditor();
+
+  await pressButton('Remove Maya Chen');
+  await pressButton('Remove');
+
+  await screen.findByText('Removed Maya Chen');
+  expect(server.getRequests('POST /classes/{id}/join-code')).toEqual([]);
+});
+
+it('does not remove the student when replacing the code fails', async () => {
+  const { server } = await renderClassEditor({
+    'POST /classes/{id}/join-code': createErrorResponse(500, 'internalError'),
+  });
+  await pressButton('Remove Maya Chen');
+  await userEvent.press(await screen.findByRole('switch'));
+
+  await pressButton('Remove');
+
+  await screen.findByText(/went wrong on our side/);
+  expect(
+    server.getRequests('DELETE /classes/{id}/students/{studentId}'),
+  ).toEqual([]);
+});
+
+it('explains why a class with a live session cannot be archived', async () => {
+  await renderClassEditor({
+    'POST /classes/{id}/archive': createErrorResponse(
+      409,
+      'archiveBlockedBySession',
+    ),
+  });
+  await pressButton('Edit class');
+  await pressButton('Archive class');
+  await screen.findByText('Archive Period 3 Math?');
+
+  await pressButton('Archive class');
+
+  expect(await screen.findByText(/End the live session/)).toBeOnTheScreen();
+});
+
+it('offers no session in an archived class', async () => {
+  await renderClassEditor({
+    'GET /classes/{id}': buildClass({ archived: true }),
+  });
+
+  await screen.findByRole('button', { name: 'Restore class' });
+
+  expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();
+});

@@ -1,0 +1,98 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createErrorResponse, renderApp } from '../../../../dev/testing';
+import { buildOrg } from '../../../../dev/testing/classFixtures';
+import { pressButton } from '../../../../dev/testing/interactions';
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+const assessment = {
+  id: 'assessment-1',
+  ownerId: 'teacher-2',
+  ownerName: 'Mr. Okafor',
+  title: 'Unit rates',
+  format: 'exitTicket',
+  kind: 'formative',
+  shareScope: 'school',
+  shareOrgId: 'org-1',
+  updatedAt: '2026-09-03T15:00:00.000Z',
+  standards: [],
+  questionCount: 0,
+  questions: [],
+};
+
+async function openTab(name) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+async function renderSharedLibrary(responses = {}) {
+  const app = await renderApp({
+    role: 'teacher',
+    responses: {
+      'GET /orgs': { items: [buildOrg()] },
+      'GET /shared-assessments': { items: [assessment], nextCursor: null },
+      'GET /assessments/{id}': assessment,
+      ...responses,
+    },
+  });
+  await openTab('Shared');
+  return app;
+}
+
+it('names the owner and the org of each assessment', async () => {
+  await renderSharedLibrary();
+
+  expect(
+    await screen.findByText('Mr. Okafor · Lincoln Middle School'),
+  ).toBeOnTheScreen();
+});
+
+it('leads from the empty state to joining a school', async () => {
+  await renderSharedLibrary({
+    'GET /orgs': { items: [] },
+    'GET /shared-assessments': EMPTY_PAGE,
+  });
+  await screen.findByText('Nothing shared yet');
+
+  await pressButton('Join or create a school');
+
+  expect(
+    await screen.findByRole('button', { name: 'Join with a code' }),
+  ).toBeOnTheScreen();
+});
+
+it('filters by org', async () => {
+  const { server } = await renderSharedLibrary();
+  await pressButton('Any source');
+  server.respond({ 'GET /shared-assessments': EMPTY_PAGE });
+
+  await userEvent.press(
+    await screen.findByRole('radio', { name: 'Lincoln Middle School' }),
+  );
+
+  await screen.findByText('Nothing matches');
+  expect(server.getRequests('GET /shared-assessments').at(-1).query).toEqual({
+    shareOrgId: 'org-1',
+  });
+});
+
+it('reloads on return to the tab', async () => {
+  const { server } = await renderSharedLibrary();
+  await screen.findByText('Unit rates');
+  await openTab('Account');
+  server.respond({ 'GET /shared-assessments': EMPTY_PAGE });
+
+  await openTab('Shared');
+
+  expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
+});
+
+it('explains a copy of an assessment that is no longer shared', async () => {
+  await renderSharedLibrary({
+    'POST /assessments/{id}/copy': createErrorResponse(404, 'notFound'),
+  });
+  await pressButton(/^Unit rates/);
+
+  await pressButton('Copy to my library');
+
+  expect(await screen.findByText(/isn’t available any more/)).toBeOnTheScreen();
+});
