@@ -3,12 +3,14 @@ import type { ApiClient, User } from '../services/api';
 import type { AppServices } from '../services/AppServices';
 import type { RealtimeClient } from '../services/realtimeClient';
 import type { UserStorage } from '../services/userStorage';
+import type { DraftStore } from '../store/drafts';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 export const ApiContext = createContext<ApiClient | null>(null);
 export const RealtimeContext = createContext<RealtimeClient | null>(null);
 export const UserContext = createContext<User | null>(null);
 export const UserStorageContext = createContext<UserStorage | null>(null);
+export const DraftStoreContext = createContext<DraftStore | null>(null);
 
 function useRequiredContext<Value>(
   context: Context<Value | null>,
@@ -39,4 +41,9 @@ export function useCurrentUser(): User {
 
 export function useUserStorage(): UserStorage {
   return useRequiredContext(UserStorageContext, 'UserStorageContext');
+}
+
+/** For teachers only. */
+export function useDraftStore(): DraftStore {
+  return useRequiredContext(DraftStoreContext, 'DraftStoreContext');
 }

@@ -4,6 +4,7 @@ import { SheetSlot } from '../components/Sheet/SheetSlot';
 import { useCurrentUser } from '../hooks/contexts';
 import { useCurrentUserSync } from '../hooks/queries/useAccount';
 import { useClassSync } from '../hooks/queries/useClasses';
+import { DraftsProvider } from '../providers/DraftsProvider';
 import { SignedInProvider } from '../providers/SignedInProvider';
 import { SignedOutProvider } from '../providers/SignedOutProvider';
 import { useAuthStore } from '../store/authStore';
@@ -33,7 +34,9 @@ function SignedInStack() {
   useCurrentUserSync();
   useClassSync();
   return useCurrentUser().role === 'teacher' ? (
-    <TeacherStack />
+    <DraftsProvider>
+      <TeacherStack />
+    </DraftsProvider>
   ) : (
     <StudentStack />
   );

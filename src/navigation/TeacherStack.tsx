@@ -2,12 +2,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFlagEvents } from '../hooks/queries/useFlags';
 import { PasswordRecoveryScreen } from '../screens/account/PasswordRecoveryScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { AssessmentEditorScreen } from '../screens/teacher/AssessmentEditorScreen';
 import { ClassCodeScreen } from '../screens/teacher/ClassCodeScreen';
 import { ClassEditorScreen } from '../screens/teacher/ClassEditorScreen';
 import { LiveSessionScreen } from '../screens/teacher/LiveSessionScreen';
 import { OrgDetailScreen } from '../screens/teacher/OrgDetailScreen';
 import { OrgsScreen } from '../screens/teacher/OrgsScreen';
+import { QuestionEditorScreen } from '../screens/teacher/QuestionEditorScreen';
 import { SharedAssessmentScreen } from '../screens/teacher/SharedAssessmentScreen';
+import { StandardsScreen } from '../screens/teacher/StandardsScreen';
 import { slideUpOptions, stackOptions } from './navigatorOptions';
 import type { AccountRoutes, TeacherRoutes } from './routes';
 import { TeacherTabs } from './TeacherTabs';
@@ -21,6 +24,12 @@ export function TeacherStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="TeacherTabs" component={TeacherTabs} />
+      <Stack.Screen
+        name="AssessmentEditor"
+        component={AssessmentEditorScreen}
+      />
+      <Stack.Screen name="QuestionEditor" component={QuestionEditorScreen} />
+      <Stack.Screen name="Standards" component={StandardsScreen} />
       <Stack.Screen name="ClassEditor" component={ClassEditorScreen} />
       <Stack.Screen
         name="ClassCode"

@@ -31,6 +31,9 @@ export type TeacherRoutes = {
 
   /** Without `assessmentId`, a new assessment. */
   AssessmentEditor: { assessmentId?: string };
+  /** A `questionId` that the assessment does not have starts a new question. */
+  QuestionEditor: { assessmentId: string; questionId: string };
+  Standards: undefined;
 
   LiveSession: { sessionId: string; isPresenting?: boolean };
 

@@ -7,6 +7,7 @@ import {
   postAssessment,
 } from '../support/assessments.ts';
 import { registerStudent, registerTeacher } from '../support/clients.ts';
+import { createLiveSession, endSession } from '../support/sessions.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -181,6 +182,27 @@ describe('DELETE /assessments/:id', () => {
     await teacher.delete(`/assessments/${id}`).expect(204);
 
     expect((await teacher.get(`/assessments/${id}`)).status).toBe(404);
+  });
+
+  it('is refused while a session is live', async () => {
+    const live = await createLiveSession(server);
+
+    const { body } = await live.teacher.delete(
+      `/assessments/${live.assessment.id}`,
+    );
+
+    expect(body.code).toBe('assessmentLive');
+  });
+
+  it('succeeds once the session has ended', async () => {
+    const live = await createLiveSession(server);
+    await endSession(live.teacher, live.session);
+
+    const response = await live.teacher.delete(
+      `/assessments/${live.assessment.id}`,
+    );
+
+    expect(response.status).toBe(204);
   });
 });
 

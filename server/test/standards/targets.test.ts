@@ -6,6 +6,12 @@ import {
   postAssessment,
 } from '../support/assessments.ts';
 import { registerStudent, registerTeacher } from '../support/clients.ts';
+import { createClass, joinClass } from '../support/classes.ts';
+import {
+  launchQuestion,
+  startSession,
+  submitResponse,
+} from '../support/sessions.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -94,6 +100,20 @@ describe('access to targets', () => {
     expect(
       await findStandard(await registerStudent(server), code),
     ).toBeUndefined();
+  });
+
+  it('offers a target to a student who answered a question with it', async () => {
+    const { target, assessment } = await createUsedTarget();
+    const schoolClass = await createClass(teacher);
+    const student = await registerStudent(server);
+    await joinClass(student, schoolClass);
+    const session = await startSession(teacher, schoolClass, {
+      assessmentId: assessment.id,
+    });
+
+    await submitResponse(student, await launchQuestion(teacher, session), '25');
+
+    expect(await findStandard(student, target.code)).toMatchObject(target);
   });
 
   it("refuses another teacher's target as a tag", async () => {

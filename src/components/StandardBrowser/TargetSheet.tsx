@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
-import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useDraftStore } from '../../hooks/contexts';
 import {
   useDeleteTarget,
   useSaveTarget,
@@ -11,9 +11,8 @@ import { limits, type Schemas } from '../../services/api';
 import { createTextValidator, submitForm } from '../../utils/validation';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
+import { FormSheet } from '../FormSheet';
 import { FormTextField } from '../FormTextField';
-import { Sheet } from '../Sheet';
-import { SubmitButton } from '../SubmitButton';
 
 const validateCode = createTextValidator({ max: limits.targetCodeMaxLength });
 const validateDescription = createTextValidator({
@@ -70,58 +69,58 @@ function DeleteTargetButton({
 export function TargetSheet({ target, onClose, onSaved }: TargetSheetProps) {
   const { t } = useTranslation(['standards', 'common']);
   const descriptionRef = useRef<TextInput>(null);
+  const draftStore = useDraftStore();
   const saveTarget = useSaveTarget(target?.id);
 
   async function saveValues(values: Schemas['TargetRequest']) {
-    onSaved(await saveTarget.mutateAsync(values));
+    const saved = await saveTarget.mutateAsync(values);
+    draftStore.renameTag(saved);
+    onSaved(saved);
     onClose();
   }
 
   return (
-    <Sheet
+    <FormSheet<Schemas['TargetRequest']>
       isVisible={target !== null}
       onClose={onClose}
       title={t(target?.id ? 'target.edit' : 'target.new')}
+      submitLabel={t('common:save')}
+      initialValues={{ code: target?.code, description: target?.description }}
+      onSubmit={values => submitForm(saveValues(values))}
     >
-      <Form<Schemas['TargetRequest']>
-        initialValues={{ code: target?.code, description: target?.description }}
-        onSubmit={values => submitForm(saveValues(values))}
-      >
-        {({ form }) => (
-          <>
-            <FormTextField
-              name="code"
-              label={t('target.code')}
-              placeholder={t('target.codePlaceholder')}
-              hint={t('target.codeHint')}
-              validate={validateCode}
-              autoFocus={!target?.id}
-              autoCorrect={false}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => descriptionRef.current?.focus()}
+      {({ form }) => (
+        <>
+          <FormTextField
+            name="code"
+            label={t('target.code')}
+            placeholder={t('target.codePlaceholder')}
+            hint={t('target.codeHint')}
+            validate={validateCode}
+            autoFocus={!target?.id}
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => descriptionRef.current?.focus()}
+          />
+          <FormTextField
+            ref={descriptionRef}
+            name="description"
+            label={t('target.description')}
+            placeholder={t('target.descriptionPlaceholder')}
+            hint={target?.id && t('target.renameHint')}
+            validate={validateDescription}
+            enterKeyHint="done"
+            onSubmitEditing={form.submit}
+          />
+          {target?.id && (
+            <DeleteTargetButton
+              targetId={target.id}
+              code={target.code}
+              onDeleted={onClose}
             />
-            <FormTextField
-              ref={descriptionRef}
-              name="description"
-              label={t('target.description')}
-              placeholder={t('target.descriptionPlaceholder')}
-              hint={target?.id && t('target.renameHint')}
-              validate={validateDescription}
-              enterKeyHint="done"
-              onSubmitEditing={form.submit}
-            />
-            <SubmitButton label={t('common:save')} />
-          </>
-        )}
-      </Form>
-      {target?.id && (
-        <DeleteTargetButton
-          targetId={target.id}
-          code={target.code}
-          onDeleted={onClose}
-        />
+          )}
+        </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -128,6 +128,7 @@ export function StandardBrowser({
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         onEndReached={standards.loadNextPage}
       />
       {isTeacher && (

@@ -1,6 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { refreshQueries } from '../../services/queryClient';
 import type { AssessmentFilters } from '../../utils/assessments';
-import { useApi } from '../contexts';
+import { useApi, useDraftStore } from '../contexts';
 import { queryRoots, useRefreshRoots } from './queryRoots';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -39,5 +40,19 @@ export function useCopyAssessment() {
     mutationFn: ({ id, title }: { id: string; title?: string }) =>
       api.post('/assessments/{id}/copy', { path: { id }, body: { title } }),
     onSuccess: () => refreshRoots('assessments', 'standards'),
+  });
+}
+
+/** Deletes the assessment and this device's draft of it. */
+export function useDeleteAssessment() {
+  const draftStore = useDraftStore();
+  const queryClient = useQueryClient();
+  const refreshRoots = useRefreshRoots();
+  return useMutation({
+    mutationFn: draftStore.deleteAssessment,
+    onSuccess: () => {
+      refreshQueries(queryClient, { queryKey: assessmentKeys.lists });
+      refreshRoots('sharedAssessments');
+    },
   });
 }

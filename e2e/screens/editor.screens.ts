@@ -1,0 +1,130 @@
+import {
+  capture,
+  createTeacher,
+  failRequests,
+  holdRequests,
+  test,
+  type Account,
+} from '../harness';
+import { buildQuestion, createAssessment } from '../support/assessments';
+import { createEditorDriver, findStandardId } from '../support/editor';
+
+const QUESTIONS = [
+  {
+    type: 'mc',
+    prompt: 'Which ratio is equivalent to 2:3?',
+    choices: ['3:2', '4:6', '4:5'],
+    correct: '4:6',
+  },
+  {
+    type: 'numeric',
+    prompt: 'A car travels 150 miles on 6 gallons. What is the unit rate?',
+  },
+  {
+    type: 'text',
+    prompt: 'What do we call a rate with a denominator of 1?',
+    correct: 'unit rate',
+    acceptedAnswers: ['a unit rate'],
+  },
+  { type: 'tf', prompt: '5:1 and 1:5 are the same ratio.', correct: 'false' },
+];
+
+async function createUnitRates(teacher: Account) {
+  const standardIds = [await findStandardId(teacher, '6.RP.A.2')];
+  const questions = QUESTIONS.map(question =>
+    buildQuestion({ ...question, standardIds }),
+  );
+  return createAssessment(teacher, { title: 'Unit rates', questions });
+}
+
+test('editor', async ({ openDevice, t }) => {
+  const teacher = await createTeacher();
+  await createUnitRates(teacher);
+  const { page } = await openDevice(teacher);
+  const editor = createEditorDriver(page, t);
+  await editor.openAssessment('Unit rates');
+  await capture(page, 'editor');
+
+  await editor.getQuestion(1).click();
+  for (const question of QUESTIONS) {
+    await capture(page, `question-${question.type}`);
+    await editor.pressButton(
+      question.type === 'tf' ? 'done' : 'editor:nextQuestion',
+    );
+  }
+
+  await editor.pressButton('editor:menu');
+  await editor.pressButton('editor:preview.title');
+  await editor.pressButton('editor:preview.showAnswer');
+  await capture(page, 'editor-preview');
+  await editor.pressButton('editor:preview.next');
+  await capture(page, 'editor-preview-numeric');
+});
+
+test('new assessment', async ({ openDevice, t }) => {
+  const { page } = await openDevice(await createTeacher());
+  const editor = createEditorDriver(page, t);
+  await editor.openNewAssessment();
+  await editor.getField('editor:titleLabel').waitFor();
+  await capture(page, 'editor-new');
+
+  await editor.pressButton('editor:addQuestion');
+  await capture(page, 'question-new');
+  await editor
+    .getField('editor:prompt')
+    .fill('Which ratio is equivalent to 2:3?');
+  await editor.pressButton('done');
+  await capture(page, 'question-errors');
+
+  await editor.pressButton('standards:addTag');
+  await editor.getField('standards:search').fill('ratio');
+  await page.getByRole('checkbox', { name: '6.RP.A.1' }).click();
+  await capture(page, 'standard-picker');
+
+  await editor.pressButton('standards:doneWithCount', { count: 1 });
+  await editor.pressButton('back');
+  await editor.getQuestion(1).waitFor();
+  await capture(page, 'editor-draft');
+  await editor.pressButton('back');
+  await capture(page, 'library-draft');
+});
+
+test('editor that cannot save', async ({ openDevice, t }) => {
+  const teacher = await createTeacher();
+  const assessment = await createUnitRates(teacher);
+  const { page, goOffline, goOnline } = await openDevice(teacher);
+  const editor = createEditorDriver(page, t);
+  await editor.openAssessment('Unit rates');
+  const restoreRequests = await failRequests(page, 'PUT /assessments/*');
+  await editor.getField('editor:titleLabel').fill('Unit rates, day 2');
+  await editor.waitForStatus('draft');
+  await capture(page, 'editor-save-failed');
+
+  await goOffline();
+  await capture(page, 'editor-offline');
+
+  await teacher.api.put(`/assessments/${assessment.id}`, {
+    ...assessment,
+    questions: assessment.questions.slice(1),
+  });
+  await restoreRequests();
+  await goOnline();
+  await page.getByText(t('editor:conflict.keepLocal')).waitFor();
+  await capture(page, 'editor-conflict');
+});
+
+test('editor that cannot load', async ({ openDevice, t }) => {
+  const teacher = await createTeacher();
+  await createUnitRates(teacher);
+  const { page } = await openDevice(teacher);
+  const editor = createEditorDriver(page, t);
+  await failRequests(page, 'GET /assessments/*');
+  const releaseRequests = await holdRequests(page, 'GET /assessments/*');
+  await editor.openLibrary();
+  await editor.getCard('Unit rates').click();
+  await capture(page, 'editor-loading');
+
+  await releaseRequests();
+  await page.getByText(t('loadFailed')).waitFor();
+  await capture(page, 'editor-error');
+});
