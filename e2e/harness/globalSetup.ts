@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import {
+  createDatabaseIfMissing,
   dropDatabase,
   replaceDatabaseName,
 } from '../../scripts/support/database';
@@ -18,6 +19,8 @@ export default async function setUpEnvironment() {
   );
   const apiUrl = `http://127.0.0.1:${await findFreePort()}`;
   const cleanup = createCleanup();
+  // The preview build blocks the event loop for longer than the connection timeout, so this goes first.
+  await createDatabaseIfMissing(databaseUrl);
   cleanup.add(() => dropDatabase(databaseUrl));
 
   const serverStart = startServer(databaseUrl, apiUrl, cleanup);

@@ -5,13 +5,12 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../scripts/support/paths';
-import { createDatabaseIfMissing } from '../../scripts/support/database';
 import { runServerScript } from '../../scripts/support/server';
 import type { Cleanup } from './cleanup';
 
 const LOG_PATH = path.join(ROOT_DIRECTORY, '.cache/e2e-server.log');
 
-/** Creates and migrates the database, and starts the real server from its source. */
+/** Migrates the database, and starts the real server from its source. */
 export async function startServer(
   databaseUrl: string,
   apiUrl: string,
@@ -19,7 +18,6 @@ export async function startServer(
 ): Promise<void> {
   const { hostname, port } = new URL(apiUrl);
   const env = { DATABASE_URL: databaseUrl, HOST: hostname, PORT: port };
-  await createDatabaseIfMissing(databaseUrl);
   await mkdir(path.dirname(LOG_PATH), { recursive: true });
   const logFile = openSync(LOG_PATH, 'w');
   await runServerScript('migrate:dev', {
@@ -45,7 +43,7 @@ export async function startServer(
       () => false,
     );
   await expect
-    .poll(isSettled, { intervals: [100], timeout: 60_000 })
+    .poll(isSettled, { intervals: [100], timeout: 180_000 })
     .toBe(true);
   if (server.exitCode !== null) {
     throw new Error(
