@@ -1,0 +1,53 @@
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ExpandableRows } from '../../../components/ExpandableRows';
+import { MasteryRow } from '../../../components/MasteryRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Column } from '../../../components/Stack';
+import { useGoals } from '../../../hooks/queries/useGoals';
+import type { Schemas } from '../../../services/api';
+import { findSuggestedSkill } from '../../../utils/goals';
+
+const INITIAL_SKILL_COUNT = 8;
+
+type Mastery = Schemas['Mastery'];
+
+interface SkillsCardProps {
+  skills: Mastery[];
+  onCreateGoal: (skill: Mastery) => void;
+}
+
+/** Strongest first, then those without enough data. */
+function compareSkills(first: Mastery, second: Mastery) {
+  return (second.masteryPct ?? -1) - (first.masteryPct ?? -1);
+}
+
+export function SkillsCard({ skills, onCreateGoal }: SkillsCardProps) {
+  const { t } = useTranslation(['progress', 'goals']);
+  const goals = useGoals().data;
+  const suggestedSkill = goals && findSuggestedSkill(skills, goals);
+  return (
+    <Card>
+      <Column gap="xs">
+        <SectionHeader title={t('skills')} />
+        <ExpandableRows
+          items={[...skills].sort(compareSkills)}
+          initialCount={INITIAL_SKILL_COUNT}
+          getKey={skill => skill.standardId}
+          renderItem={skill => <MasteryRow mastery={skill} />}
+        />
+        {suggestedSkill && (
+          <Button
+            label={t('goals:suggestion.action', { code: suggestedSkill.code })}
+            variant="secondary"
+            size="small"
+            icon={Target}
+            onPress={() => onCreateGoal(suggestedSkill)}
+          />
+        )}
+      </Column>
+    </Card>
+  );
+}
