@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PasswordRecoveryScreen } from '../screens/account/PasswordRecoveryScreen';
 import { PrivacyScreen } from '../screens/account/PrivacyScreen';
-import { stackOptions } from './navigatorOptions';
+import { AnswerScreen } from '../screens/student/AnswerScreen';
+import { SessionReviewScreen } from '../screens/student/SessionReviewScreen';
+import { slideUpOptions, stackOptions } from './navigatorOptions';
 import type { AccountRoutes, StudentRoutes } from './routes';
 import { StudentTabs } from './StudentTabs';
 
@@ -11,6 +13,12 @@ export function StudentStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="StudentTabs" component={StudentTabs} />
+      <Stack.Screen
+        name="Answer"
+        component={AnswerScreen}
+        options={slideUpOptions}
+      />
+      <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
       <Stack.Screen
         name="PasswordRecovery"
         component={PasswordRecoveryScreen}

@@ -44,7 +44,8 @@ export type TeacherRoutes = {
 
 export type StudentTabRoutes = {
   StudentHome: undefined;
-  Progress: undefined;
+  /** Without `classId`, all classes. */
+  Progress: { classId?: string } | undefined;
   Goals: undefined;
   Account: undefined;
 };

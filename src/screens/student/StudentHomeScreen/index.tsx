@@ -1,15 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import Backpack from 'lucide-react-native/icons/backpack';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
 import { LargeHeader } from '../../../components/LargeHeader';
+import { Notice } from '../../../components/Notice';
+import { QueryState } from '../../../components/QueryState';
+import { ResetPermissionSheet } from '../../../components/ResetPermissionSheet';
 import { Screen } from '../../../components/Screen';
 import { ScreenScroll } from '../../../components/ScreenScroll';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { StudentLiveBanner } from '../../../components/StudentLiveBanner';
+import { useCurrentUser, useServices } from '../../../hooks/contexts';
+import {
+  useStudentClasses,
+  type StudentClass,
+} from '../../../hooks/queries/useClasses';
+import { useLiveSessions } from '../../../hooks/queries/useLiveSessions';
+import { formatDate } from '../../../i18n/format';
+import { splitName } from '../../../utils/names';
+import { ClassCard } from './ClassCard';
+import { JoinClassForm } from './JoinClassForm';
+import { useLiveSessionToast } from './useLiveSessionToast';
+
+function ClassSection({
+  title,
+  classes,
+}: {
+  title: string;
+  classes: StudentClass[];
+}) {
+  return (
+    classes.length > 0 && (
+      <>
+        <SectionHeader title={title} />
+        {classes.map(item => (
+          <ClassCard key={item.id} studentClass={item} />
+        ))}
+      </>
+    )
+  );
+}
 
 export function StudentHomeScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('studentHome');
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const [firstName] = splitName(useCurrentUser().displayName);
+  const classes = useStudentClasses();
+  const liveSessions = useLiveSessions();
+  const [teacher, setTeacher] = useState<{ id: string; name: string } | null>(
+    null,
+  );
+  useLiveSessionToast();
+
+  function handleJoined({ teacherId, teacherName }: StudentClass) {
+    haptics.trigger('success');
+    if (teacherId && teacherName) {
+      setTeacher({ id: teacherId, name: teacherName });
+    }
+  }
+
+  function renderClasses(items: StudentClass[]) {
+    const activeClasses = items.filter(item => !item.archived);
+    return (
+      <>
+        {liveSessions.isError && <Notice message={t('liveSessionsFailed')} />}
+        {activeClasses.length === 0 && (
+          <EmptyState
+            icon={Backpack}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        )}
+        <ClassSection title={t('classes')} classes={activeClasses} />
+        <JoinClassForm onJoined={handleJoined} />
+        <ClassSection
+          title={t('pastClasses')}
+          classes={items.filter(item => item.archived)}
+        />
+      </>
+    );
+  }
+
   return (
     <Screen hasGradient>
-      <ScreenScroll>
-        <LargeHeader title={t('tabs.home')} />
+      <ScreenScroll
+        onRefresh={() =>
+          Promise.all([classes.refetch(), liveSessions.refetch()])
+        }
+      >
+        <LargeHeader
+          overline={formatDate(new Date(), 'weekday')}
+          title={t('greeting', { name: firstName })}
+        />
+        {liveSessions.data?.map(session => (
+          <StudentLiveBanner
+            key={session.id}
+            session={session}
+            onPress={() =>
+              navigation.navigate('Answer', { sessionId: session.id })
+            }
+          />
+        ))}
+        <QueryState query={classes}>{renderClasses}</QueryState>
       </ScreenScroll>
+      <ResetPermissionSheet
+        teacher={teacher}
+        onClose={() => setTeacher(null)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { LargeHeader } from '../../../components/LargeHeader';
+import { SessionRecap } from '../../../components/SessionRecap';
+import { StudentLiveBanner } from '../../../components/StudentLiveBanner';
+import { useLiveSessions } from '../../../hooks/queries/useLiveSessions';
+import type { StudentSnapshot } from '../../../utils/studentSnapshot';
+import { AnswerFrame } from './AnswerFrame';
+
+interface EndedViewProps {
+  snapshot: StudentSnapshot;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function EndedView({ snapshot, onRefresh }: EndedViewProps) {
+  const { t } = useTranslation(['answer', 'common']);
+  const navigation = useNavigation();
+  // A teacher can run several sessions in one period while the student stays on this screen.
+  const nextSession = useLiveSessions().data?.find(
+    ({ id }) => id !== snapshot.session.id,
+  );
+  const header = (
+    <>
+      {nextSession && (
+        <StudentLiveBanner
+          session={nextSession}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.replace('Answer', { sessionId: nextSession.id }),
+            )
+          }
+        />
+      )}
+      <LargeHeader title={t('ended')} />
+    </>
+  );
+  return (
+    <AnswerFrame
+      session={snapshot.session}
+      footer={
+        <Button
+          label={t('common:done')}
+          variant={nextSession ? 'secondary' : 'primary'}
+          onPress={navigation.goBack}
+        />
+      }
+    >
+      <SessionRecap snapshot={snapshot} header={header} onRefresh={onRefresh} />
+    </AnswerFrame>
+  );
+}

@@ -1,0 +1,69 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScreenScroll } from '../../../components/ScreenScroll';
+import type { StudentSnapshot } from '../../../utils/studentSnapshot';
+import { AnswerFrame } from './AnswerFrame';
+import { getUnsentAnswer } from './drafts';
+import { PreviousResult } from './QuestionResult';
+import { hasResultToShow } from './questionSelection';
+import { QuestionView } from './QuestionView';
+import { StatusLine } from './StatusLine';
+import type { SavedWork } from './useSavedWork';
+import { useSelection } from './useSelection';
+
+interface LiveViewProps {
+  snapshot: StudentSnapshot;
+  work: SavedWork;
+  onChangeWork: (work: SavedWork) => void;
+}
+
+export function LiveView({ snapshot, work, onChangeWork }: LiveViewProps) {
+  const { t } = useTranslation('answer');
+  const { drafts, dismissedRunId } = work;
+  const { current, previous, inputGuard, selectQuestion } = useSelection(
+    snapshot.questions,
+    drafts,
+  );
+
+  if (!current) {
+    return (
+      <AnswerFrame session={snapshot.session} footer={<StatusLine />}>
+        <ScreenScroll>
+          <EmptyState
+            icon={Bell}
+            title={t('waiting.heading')}
+            message={t('waiting.message')}
+          />
+        </ScreenScroll>
+      </AnswerFrame>
+    );
+  }
+
+  const previousResult = previous &&
+    previous.questionRun.id !== dismissedRunId &&
+    hasResultToShow(previous, drafts) && (
+      <PreviousResult
+        question={previous}
+        isCompact={current.type === 'numeric'}
+        unsentAnswer={getUnsentAnswer(previous, drafts)}
+        onDismiss={() =>
+          onChangeWork({ ...work, dismissedRunId: previous.questionRun.id })
+        }
+      />
+    );
+  return (
+    <QuestionView
+      key={current.id}
+      snapshot={snapshot}
+      question={current}
+      drafts={drafts}
+      inputGuard={inputGuard}
+      previousResult={previousResult}
+      onChangeDraft={draft =>
+        onChangeWork({ ...work, drafts: { ...drafts, [current.id]: draft } })
+      }
+      onSelect={selectQuestion}
+    />
+  );
+}

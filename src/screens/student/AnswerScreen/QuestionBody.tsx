@@ -1,0 +1,56 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AnswerInput } from '../../../components/AnswerInput';
+import { ScreenScroll } from '../../../components/ScreenScroll';
+import { useLayout } from '../../../hooks/useLayout';
+import { getFieldErrorText } from '../../../i18n/errorText';
+import { spacing } from '../../../theme';
+import type { StudentQuestion } from '../../../utils/studentSnapshot';
+import { PromptScroll } from './PromptScroll';
+import type { AnswerForm } from './useAnswerForm';
+
+interface QuestionBodyProps extends PropsWithChildren {
+  question: StudentQuestion;
+  form: AnswerForm;
+  hasInput: boolean;
+}
+
+/** The children, followed by the input. */
+export function QuestionBody({
+  question,
+  form,
+  hasInput,
+  children,
+}: QuestionBodyProps) {
+  const { t } = useTranslation('answer');
+  const { gutter } = useLayout();
+  const input = (
+    <AnswerInput
+      question={question}
+      value={form.value}
+      hint={question.requiresExactForm ? t('exactFormHint') : undefined}
+      error={form.fieldError && getFieldErrorText(form.fieldError)}
+      isDisabled={form.isDisabled}
+      onChange={form.setValue}
+      onSubmit={form.submit}
+    />
+  );
+  if (!hasInput || question.type !== 'numeric') {
+    return (
+      <ScreenScroll gap="lg">
+        {children}
+        {hasInput && input}
+      </ScreenScroll>
+    );
+  }
+  // The keypad's field stays in view, however long the prompt is.
+  return (
+    <>
+      <PromptScroll>{children}</PromptScroll>
+      <View style={[styles.field, { paddingHorizontal: gutter }]}>{input}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ field: { paddingVertical: spacing.md } });
