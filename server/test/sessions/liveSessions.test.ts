@@ -25,6 +25,14 @@ describe('GET /sessions/live', () => {
     ]);
   });
 
+  it('tells the teacher which assessment is live', async () => {
+    const { teacher, assessment } = await createLiveSession(server);
+
+    expect(await listLiveSessions(teacher)).toMatchObject([
+      { assessmentId: assessment.id },
+    ]);
+  });
+
   it('has no answeredCount while no question is open', async () => {
     const { teacher } = await createLiveSession(server);
 
@@ -44,6 +52,7 @@ describe('GET /sessions/live', () => {
         className: 'Period 3 Math',
         format: 'exitTicket',
         questionCount: 2,
+        assessmentId: null,
         participation: null,
       },
     ]);

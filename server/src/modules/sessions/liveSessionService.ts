@@ -70,15 +70,16 @@ export async function listLiveSessions(
       isClassMember(db, user),
     ),
   ).orderBy(desc(sessions.startedAt));
+  const isTeacher = user.role === 'teacher';
   return Promise.all(
     liveSessions.map(async session => ({
       ...session,
+      assessmentId: isTeacher ? session.assessmentId : null,
       questionCount: await db.$count(
         sessionQuestions,
         eq(sessionQuestions.sessionId, session.id),
       ),
-      participation:
-        user.role === 'teacher' ? await getParticipation(db, session) : null,
+      participation: isTeacher ? await getParticipation(db, session) : null,
     })),
   );
 }

@@ -120,6 +120,7 @@ export const liveSessionListSchema = createListSchema(
   z
     .object({
       ...sessionFields,
+      assessmentId: idSchema.nullable().describe('Null for a student.'),
       questionCount: z.int(),
       participation: z
         .object({
