@@ -10,6 +10,7 @@ import { startDeadlineJob } from './modules/sessions/deadlineJob.ts';
 import { handleSessionSockets } from './modules/sessions/socketHandlers.ts';
 import { connectAdapter } from './realtime/adapter.ts';
 import { createEventRelay } from './realtime/eventRelay.ts';
+import { startProcessMonitor } from './realtime/processMonitor.ts';
 import { createPublisher } from './realtime/publisher.ts';
 import {
   acceptConnections,
@@ -68,6 +69,7 @@ export async function startServer(
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   io.attach(httpServer);
   const port = await listen(httpServer, host, config.port);
+  const stopProcessMonitor = startProcessMonitor(io, logger);
   const stopDeadlineJob = startDeadlineJob(context);
 
   async function close() {
@@ -75,6 +77,9 @@ export async function startServer(
     await drainConnections(httpServer, io);
     await closePool(pool);
     eventRelay.flushEvents();
+    stopProcessMonitor();
+    // Publishing after `io.close()` made the other processes count this one again.
+    await io.sockets.adapter.close();
     await closePool(adapterPool);
   }
 

@@ -2,7 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { createOpenApiDocument } from '../../src/http/openApi.ts';
 import { routes } from '../../src/routes.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createFixture, getDatabaseFingerprint } from './fixture.ts';
+import {
+  createFixture,
+  getDatabaseFingerprint,
+} from '../support/fullFixture.ts';
 import {
   buildRequest,
   getPolicy,

@@ -3,7 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { badValue, getFuzzOptions } from './badValues.ts';
-import { createFixture, getDatabaseFingerprint } from './fixture.ts';
+import {
+  createFixture,
+  getDatabaseFingerprint,
+} from '../support/fullFixture.ts';
 import {
   buildRequest,
   getPolicy,

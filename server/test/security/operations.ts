@@ -1,5 +1,5 @@
 import openApiDocument from '../../openapi.json' with { type: 'json' };
-import type { Fixture } from './fixture.ts';
+import type { Fixture } from '../support/fullFixture.ts';
 import { policies, routeCases } from './routeCases.ts';
 
 function listPropertyPaths(schema, path: string[]): string[][] {

@@ -1,5 +1,5 @@
 import { generateCredentials } from '../support/clients.ts';
-import type { Fixture } from './fixture.ts';
+import type { Fixture } from '../support/fullFixture.ts';
 
 const ROLE_DENIED_TEACHERS = { teacher: 403, otherTeacher: 403 };
 const ROLE_DENIED_STUDENTS = {

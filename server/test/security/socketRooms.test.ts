@@ -15,7 +15,7 @@ import {
   waitForEvent,
 } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createFixture, type Fixture } from './fixture.ts';
+import { createFixture, type Fixture } from '../support/fullFixture.ts';
 
 const server = await startTestServer();
 

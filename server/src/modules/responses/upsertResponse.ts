@@ -29,7 +29,7 @@ const UPSERT_RESPONSES = `
     where id = $1 and state = 'open' and scoring_revision = $2
     for share
   ), batch as (
-    select item.*, 'answers:' || "studentId" as key
+    select item.*, 'answers:' || encode(sha256(uuid_send("studentId")), 'hex') as key
     from open_run, json_to_recordset($3) as item(
       "studentId" uuid, answer text, "normalizedAnswer" text,
       "isCorrect" boolean, score int, "submittedAt" timestamptz

@@ -1,27 +1,24 @@
 import { getTableName, is } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
 import * as schema from '../../src/db/schema/index.ts';
-import {
-  buildAssessmentRequest,
-  createTarget,
-} from '../support/assessments.ts';
+import { buildAssessmentRequest, createTarget } from './assessments.ts';
 import {
   createClass,
   createClassWithStudent,
   enrollStudent,
   joinClass,
   removeStudent,
-} from '../support/classes.ts';
-import { createClient, registerTeacher } from '../support/clients.ts';
-import { createOrg } from '../support/orgs.ts';
-import { saveResetCode, setResetPermission } from '../support/recovery.ts';
+} from './classes.ts';
+import { createClient, registerTeacher } from './clients.ts';
+import { createOrg } from './orgs.ts';
+import { saveResetCode, setResetPermission } from './recovery.ts';
 import {
   launchQuestion,
   startSession,
   submitResponse,
   textQuestion,
-} from '../support/sessions.ts';
-import type { TestServer } from '../support/testServer.ts';
+} from './sessions.ts';
+import type { TestServer } from './testServer.ts';
 
 async function createResource(user, path: string, body: object) {
   return (await user.post(path, body).expect(201)).body;
