@@ -37,8 +37,15 @@ export type TeacherRoutes = {
 
   LiveSession: { sessionId: string; isPresenting?: boolean };
 
-  SessionResults: { sessionId: string };
+  /** `questionId` or `studentId` opens that question's or student's answers. */
+  SessionResults: {
+    sessionId: string;
+    questionId?: string;
+    studentId?: string;
+  };
   ClassAnalytics: { classId: string };
+  HeatMap: { classId: string };
+  StandardDetail: { classId: string; standardId: string };
   StudentProfile: { classId: string; studentId: string };
 };
 

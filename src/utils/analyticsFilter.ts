@@ -1,5 +1,6 @@
 import moment from 'moment';
 import type { Schemas } from '../services/api';
+import { toCalendarDate } from './calendarDate';
 
 const AUGUST = 7;
 
@@ -22,7 +23,7 @@ export interface AnalyticsQuery extends Pick<AnalyticsFilter, 'kind'> {
   to?: string;
 }
 
-function getPresetStart(preset: RangePreset, now: Date) {
+function getPresetStart(preset: Exclude<RangePreset, 'allTime'>, now: Date) {
   const today = moment(now).startOf('day');
   switch (preset) {
     case 'week':
@@ -31,8 +32,6 @@ function getPresetStart(preset: RangePreset, now: Date) {
       return today.subtract(29, 'days');
     case 'schoolYear':
       return moment([today.year() - (today.month() < AUGUST ? 1 : 0), AUGUST]);
-    case 'allTime':
-      return undefined;
   }
 }
 
@@ -41,12 +40,43 @@ export function toAnalyticsQuery(
   { range, kind }: AnalyticsFilter,
   now: Date,
 ): AnalyticsQuery {
+  if (range === 'allTime') {
+    return { kind };
+  }
   if (typeof range === 'string') {
-    return { from: getPresetStart(range, now)?.toISOString(), kind };
+    return { from: getPresetStart(range, now).toISOString(), kind };
   }
   return {
     from: moment(range.startDate).toISOString(),
     to: moment(range.endDate).add(1, 'day').startOf('day').toISOString(),
     kind,
   };
+}
+
+/** The dates that the range editor starts from. */
+export function toCustomRange(
+  range: AnalyticsFilter['range'],
+  now: Date,
+): CustomRange {
+  if (typeof range !== 'string') {
+    return range;
+  }
+  const start = getPresetStart(range === 'allTime' ? 'schoolYear' : range, now);
+  return {
+    startDate: toCalendarDate(start.toDate()),
+    endDate: toCalendarDate(now),
+  };
+}
+
+/** A date beyond the other end of the range moves that end with it. */
+export function setRangeDate(
+  range: CustomRange,
+  field: keyof CustomRange,
+  instant: Date,
+): CustomRange {
+  const date = toCalendarDate(instant);
+  const nextRange = { ...range, [field]: date };
+  return nextRange.startDate <= nextRange.endDate
+    ? nextRange
+    : { startDate: date, endDate: date };
 }

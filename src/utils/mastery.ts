@@ -21,3 +21,27 @@ export function getMasteryBand(percent: number): MasteryBand {
 export function getMasteryTone(percent: number): Tone {
   return bandTones[getMasteryBand(percent)];
 }
+
+/** The item with the lowest mastery, unless even that one is in the high band. */
+export function findWeakest<Item extends { masteryPct: number | null }>(
+  items: Item[],
+): Item | undefined {
+  const getPercent = (item: Item) => item.masteryPct ?? 100;
+  return items
+    .filter(item => getMasteryBand(getPercent(item)) !== 'high')
+    .sort((first, second) => getPercent(first) - getPercent(second))[0];
+}
+
+/** The bands that have items, lowest first. A null band holds those without enough data. */
+export function groupByBand<Item extends { masteryPct: number | null }>(
+  items: Item[],
+) {
+  const getBand = ({ masteryPct }: Item) =>
+    masteryPct === null ? null : getMasteryBand(masteryPct);
+  return (['low', 'middle', 'high', null] as const)
+    .map(band => ({
+      band,
+      items: items.filter(item => getBand(item) === band),
+    }))
+    .filter(group => group.items.length > 0);
+}

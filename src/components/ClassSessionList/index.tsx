@@ -4,11 +4,16 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useClassSessions } from '../../hooks/queries/useAnalytics';
+import {
+  useClassSessions,
+  useDeleteSession,
+} from '../../hooks/queries/useAnalytics';
 import { formatDate } from '../../i18n/format';
 import type { Schemas } from '../../services/api';
+import { showToast } from '../../store/toastStore';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
+import { ConfirmRequestSheet } from '../ConfirmRequestSheet';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { ListGroup } from '../ListGroup';
@@ -16,7 +21,6 @@ import { ErrorNotice } from '../Notice';
 import { QueryState } from '../QueryState';
 import { SessionRow } from '../SessionRow';
 import { Column, Row } from '../Stack';
-import { DeleteSessionSheet } from './DeleteSessionSheet';
 
 type ClassSession = Schemas['ClassSession'];
 
@@ -25,9 +29,17 @@ export function ClassSessionList({ classId }: { classId: string }) {
   const { t } = useTranslation('analytics');
   const navigation = useNavigation();
   const query = useClassSessions(classId);
+  const deleteSession = useDeleteSession();
   const [sessionToDelete, setSessionToDelete] = useState<ClassSession | null>(
     null,
   );
+
+  async function confirmDeletion() {
+    if (sessionToDelete) {
+      await deleteSession.mutateAsync(sessionToDelete.id);
+      showToast({ message: t('sessions.deleted') });
+    }
+  }
 
   function renderSession(session: ClassSession) {
     const date = formatDate(session.startedAt);
@@ -81,8 +93,17 @@ export function ClassSessionList({ classId }: { classId: string }) {
           )
         }
       </QueryState>
-      <DeleteSessionSheet
-        session={sessionToDelete}
+      <ConfirmRequestSheet
+        isVisible={sessionToDelete !== null}
+        isDestructive
+        icon={Trash}
+        title={t('sessions.deleteTitle')}
+        message={t('sessions.deleteMessage', {
+          title: sessionToDelete?.title,
+          date: sessionToDelete && formatDate(sessionToDelete.startedAt),
+        })}
+        confirmLabel={t('sessions.delete')}
+        onConfirm={confirmDeletion}
         onClose={() => setSessionToDelete(null)}
       />
     </>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { limits, type Schemas } from '../../services/api';
+import { formatPoints, formatQuestionsSoFar } from '../../i18n/masteryText';
+import type { Schemas } from '../../services/api';
 import { PercentBarRow } from '../PercentBarRow';
 
 interface MasteryRowProps {
@@ -11,15 +12,10 @@ interface MasteryRowProps {
 
 export function MasteryRow({ mastery, hasPoints, onPress }: MasteryRowProps) {
   const { t } = useTranslation('mastery');
-  const countText = t('questionsSoFar', {
-    questionCount: mastery.questionCount,
-    minimum: limits.minMasteryQuestions,
-  });
-  const pointsText = t('points', {
-    earned: mastery.earnedPoints,
-    count: mastery.possiblePoints,
-  });
-  const caption = hasPoints ? `${countText} · ${pointsText}` : countText;
+  const countText = formatQuestionsSoFar(mastery.questionCount);
+  const caption = hasPoints
+    ? `${countText} · ${formatPoints(mastery)}`
+    : countText;
   return (
     <PercentBarRow
       prefix={mastery.code}

@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { refreshQueries } from '../../services/queryClient';
 import type { AnalyticsQuery } from '../../utils/analyticsFilter';
 import { useApi } from '../contexts';
 import { queryRoots, useRefreshRoots } from './queryRoots';
@@ -72,10 +73,12 @@ export function useDeleteSession() {
 
 export function useSetShowFeedback(id: string) {
   const api = useApi();
-  const refreshRoots = useRefreshRoots();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (showFeedback: boolean) =>
       api.patch('/sessions/{id}', { path: { id }, body: { showFeedback } }),
-    onSuccess: () => refreshRoots('analytics', 'snapshots'),
+    // The mutation stays pending until the results hold the new value.
+    onSuccess: () =>
+      refreshQueries(queryClient, { queryKey: [root, 'sessionResults', id] }),
   });
 }
