@@ -5,6 +5,7 @@ import { createApp } from './app.ts';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
 import { createContext } from './context.ts';
+import { requireMigratedDatabase } from './db/migrate.ts';
 import { closePool, createPool } from './db/pool.ts';
 import { startDeadlineJob } from './modules/sessions/deadlineJob.ts';
 import { handleSessionSockets } from './modules/sessions/socketHandlers.ts';
@@ -53,8 +54,7 @@ export async function startServer(
 ) {
   const { databaseUrl, databasePoolSize, host, trustedProxies } = config;
   const pool = createPool(databaseUrl, databasePoolSize, logger);
-  // Fails at once if the database is unreachable or was never migrated.
-  await pool.query('select from users limit 0');
+  await requireMigratedDatabase(pool);
 
   const io = createSocketServer();
   const eventRelay = createEventRelay(io);

@@ -3,6 +3,7 @@ import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNDEFINED_TABLE = '42P01';
 
 // SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources) and 57
 // (shutdown), 55000 (not accepting connections), and socket errors.
@@ -29,6 +30,10 @@ export function isUniqueViolation(error: unknown, constraint: string) {
 
 export function isForeignKeyViolation(error: unknown) {
   return getDatabaseError(error)?.code === FOREIGN_KEY_VIOLATION;
+}
+
+export function isUndefinedTable(error: unknown) {
+  return getDatabaseError(error)?.code === UNDEFINED_TABLE;
 }
 
 /** Whether the same request can succeed later. */

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/clock.ts';
 import { tokens, users } from '../../src/db/schema/index.ts';
@@ -154,6 +155,17 @@ describe('a token', () => {
     server.clock.advance(90 * DAY_MS);
 
     expect((await student.get('/me')).body.code).toBe('invalidToken');
+  });
+
+  it('is deleted by the first sign-in after it expires', async () => {
+    const student = await registerStudent(server);
+    server.clock.advance(90 * DAY_MS);
+
+    await logIn(student).expect(200);
+
+    expect(await server.db.$count(tokens, eq(tokens.userId, student.id))).toBe(
+      1,
+    );
   });
 
   it('is renewed by use', async () => {

@@ -5,7 +5,7 @@ import { users } from '../../db/schema/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
 import type { LoginRequest, RegisterRequest } from './schemas.ts';
-import { issueToken } from './tokens.ts';
+import { deleteExpiredTokens, issueToken } from './tokens.ts';
 import { findUserByEmail, getUser } from './users.ts';
 
 export async function createAuthResult(
@@ -70,6 +70,8 @@ export async function logInUser(context: AppContext, request: LoginRequest) {
     if (!unchangedUser) {
       throw createInvalidCredentialsError();
     }
-    return createAuthResult(tx, user.id, context.clock.now());
+    const now = context.clock.now();
+    await deleteExpiredTokens(tx, user.id, now);
+    return createAuthResult(tx, user.id, now);
   });
 }

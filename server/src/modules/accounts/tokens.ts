@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, lte, ne } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { tokens } from '../../db/schema/index.ts';
@@ -17,6 +17,16 @@ export async function issueToken(db: Database, userId: string, now: Date) {
     expiresAt: getTokenExpiry(now),
   });
   return token;
+}
+
+export async function deleteExpiredTokens(
+  db: Database,
+  userId: string,
+  now: Date,
+) {
+  await db
+    .delete(tokens)
+    .where(and(eq(tokens.userId, userId), lte(tokens.expiresAt, now)));
 }
 
 export async function revokeToken(context: AppContext, tokenId: string) {
