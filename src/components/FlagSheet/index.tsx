@@ -1,5 +1,5 @@
 import FlagIcon from 'lucide-react-native/icons/flag';
-import Trash from 'lucide-react-native/icons/trash-2';
+import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/contexts';
@@ -122,12 +122,12 @@ export function FlagSheet({
       <ConfirmSheet
         isVisible={pendingExit !== undefined}
         onClose={() => setPendingExit(undefined)}
-        icon={Trash}
+        icon={PencilOff}
         isDestructive
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
+        title={t('common:discard.title')}
+        message={t('common:discard.message')}
+        confirmLabel={t('common:discard.confirm')}
+        cancelLabel={t('common:discard.cancel')}
         onConfirm={() => closeSheet(pendingExit?.onLeft)}
       />
     </Sheet>

@@ -35,7 +35,7 @@ export function LiveSessionConflictSheet({
       onConfirm={() => onReplace(id)}
     >
       <Button
-        variant="accent"
+        variant="secondary"
         label={t('start.conflict.open')}
         onPress={() => onOpen(id)}
       />

@@ -52,6 +52,7 @@ export function StartSessionForm({
   const source = chosenSource === undefined ? defaultSource.data : chosenSource;
   const options = { ...getDefaultOptions(source ?? null), ...chosenOptions };
   const liveSession = liveSessions?.find(item => item.classId === classId);
+  const conflictingSession = isConflictVisible ? liveSession : undefined;
 
   function openSession(sessionId: string) {
     setIsConflictVisible(false);
@@ -96,36 +97,38 @@ export function StartSessionForm({
     </>
   );
   return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title={t('startSession')}
-      footer={footer}
-    >
-      <ClassChoice
-        query={{ ...classesQuery, data: classes }}
-        classId={classId}
-        isFixed={preset.classId !== undefined}
-        onChange={setChosenClassId}
-      />
-      {preset.assessmentId ? (
-        <FixedAssessment query={defaultSource} />
-      ) : (
-        <AssessmentChoice source={source} onChange={setChosenSource} />
-      )}
-      <OptionFields
-        options={options}
-        hasAssessment={source !== null}
-        onChange={change => setChosenOptions({ ...chosenOptions, ...change })}
-      />
+    <>
+      <Sheet
+        isVisible={isVisible && !conflictingSession}
+        onClose={onClose}
+        title={t('startSession')}
+        footer={footer}
+      >
+        <ClassChoice
+          query={{ ...classesQuery, data: classes }}
+          classId={classId}
+          isFixed={preset.classId !== undefined}
+          onChange={setChosenClassId}
+        />
+        {preset.assessmentId ? (
+          <FixedAssessment query={defaultSource} />
+        ) : (
+          <AssessmentChoice source={source} onChange={setChosenSource} />
+        )}
+        <OptionFields
+          options={options}
+          hasAssessment={source !== null}
+          onChange={change => setChosenOptions({ ...chosenOptions, ...change })}
+        />
+      </Sheet>
       <LiveSessionConflictSheet
-        liveSession={isConflictVisible ? liveSession : undefined}
+        liveSession={conflictingSession}
         isLoading={startSession.isPending}
         error={startSession.error}
         onClose={() => setIsConflictVisible(false)}
         onOpen={openSession}
         onReplace={start}
       />
-    </Sheet>
+    </>
   );
 }

@@ -87,7 +87,8 @@ export function applyQuestionRuns(
     return null;
   }
   const tiledRuns = runs.map(run => ({ ...run, tiles: [] }));
-  return { ...snapshot, questionRuns: mergeRuns(snapshot, tiledRuns) };
+  const merged = { ...snapshot, questionRuns: mergeRuns(snapshot, tiledRuns) };
+  return snapshot.session.state === 'ended' ? applySessionEnd(merged) : merged;
 }
 
 export function addQuestions(
@@ -148,5 +149,8 @@ export function mergeSnapshots(cached: Snapshot, fetched: Snapshot): Snapshot {
         .map(student => student.id),
     },
   );
-  return cached.session.state === 'ended' ? applySessionEnd(merged) : merged;
+  const hasEnded = [cached, fetched].some(
+    ({ session }) => session.state === 'ended',
+  );
+  return hasEnded ? applySessionEnd(merged) : merged;
 }

@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useRunTiles } from '../../../hooks/queries/useTeacherSnapshot';
 import { formatPercent } from '../../../i18n/format';
-import { spacing, useTheme } from '../../../theme';
+import { sizes, spacing, useTheme } from '../../../theme';
 import { countTiles, getPercent } from '../../../utils/liveSession/tiles';
 import { QuestionSheet } from './sheets/QuestionSheet';
 import type { QuestionView } from './types';
@@ -87,7 +87,7 @@ export function QuestionSummary({ view }: { view: QuestionView }) {
     <Card style={styles.card}>
       <Touchable
         label={prompt}
-        hitSlop={spacing.md}
+        style={styles.prompt}
         onPress={() => setIsPromptVisible(true)}
       >
         <Text variant="bodyStrong" numberOfLines={2}>
@@ -106,8 +106,10 @@ export function QuestionSummary({ view }: { view: QuestionView }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingTop: spacing.md, paddingBottom: 14 },
-  figures: { columnGap: spacing.lg },
-  figure: { fontSize: 28 },
+  card: { gap: 5, paddingTop: spacing.md, paddingBottom: 14 },
+  // Two lines for every prompt, so that the tiles stay put from question to question.
+  prompt: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  figures: { columnGap: spacing.md },
+  figure: { fontSize: 27 },
   caption: { letterSpacing: 0 },
 });

@@ -29,7 +29,7 @@ export function StudentGrid({ view, header, onSelectStudent }: PaneProps) {
   const [size, setSize] = useState({ width: windowSize.width, height: 0 });
   const namedStudents = useMemo(() => getShortNames(students), [students]);
   const flaggedIds = new Set(flags.map(flag => flag.studentId));
-  const { columnCount, tileHeight } = getGridLayout({
+  const { columnCount, tileHeight, isLarge } = getGridLayout({
     width: size.width - 2 * spacing.lg,
     height: header ? 0 : size.height,
     studentCount: students.length,
@@ -55,6 +55,7 @@ export function StudentGrid({ view, header, onSelectStudent }: PaneProps) {
             unansweredState={getUnansweredState(view, student)}
             isFlagged={flaggedIds.has(student.id)}
             height={tileHeight}
+            isLarge={isLarge}
             onPress={onSelectStudent}
           />
         )}

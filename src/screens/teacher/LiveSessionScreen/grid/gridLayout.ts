@@ -5,6 +5,7 @@ export const TILE_GAP = 6;
 export const MAX_TILE_FONT_SCALE = 1.5;
 
 const MIN_TILE_WIDTH = 64;
+const LARGE_TILE_WIDTH = 84;
 const MAX_TILE_WIDTH = 120;
 const PREFERRED_TILE_HEIGHT = 54;
 const MAX_TILE_HEIGHT = 68;
@@ -39,5 +40,8 @@ export function getGridLayout(space: GridSpace) {
     sizes.touchTarget * scale,
     Math.min(MAX_TILE_HEIGHT * scale, getFittingHeight(columnCount)),
   );
-  return { columnCount, tileHeight: Math.floor(tileHeight) };
+  const isLarge =
+    tileHeight >= PREFERRED_TILE_HEIGHT * scale &&
+    columnCount <= countColumns(LARGE_TILE_WIDTH);
+  return { columnCount, tileHeight: Math.floor(tileHeight), isLarge };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/Card';
+import { CodeText } from '../../../../components/CodeCard';
 import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { spacing, useTheme } from '../../../../theme';
@@ -24,14 +25,7 @@ export function WaitingSlide({ outline }: { outline: SessionOutline }) {
         <Text variant="bodyStrong" color={colors.onAccent}>
           {t('presentation.classCode')}
         </Text>
-        <Text
-          variant="display"
-          color={colors.onAccent}
-          maxFontSizeMultiplier={1}
-          style={styles.code}
-        >
-          {outline.joinCode}
-        </Text>
+        <CodeText code={outline.joinCode} maxFontSize={72} />
       </Card>
       <Text variant="title" isSecondary align="center">
         {presenceText}
@@ -42,6 +36,5 @@ export function WaitingSlide({ outline }: { outline: SessionOutline }) {
 
 const styles = StyleSheet.create({
   slide: { flexGrow: 1 },
-  card: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
-  code: { fontSize: 42, lineHeight: 50, letterSpacing: 4 },
+  card: { alignItems: 'center', gap: spacing.xs },
 });

@@ -6,7 +6,8 @@ import { FormSheet } from '../../../../components/FormSheet';
 import { FormTextField } from '../../../../components/FormTextField';
 import { Row } from '../../../../components/Stack';
 import { useAskAdHocQuestion } from '../../../../hooks/queries/useSessionControls';
-import { limits, type Schemas } from '../../../../services/api';
+import { limits } from '../../../../services/api';
+import type { Tag } from '../../../../utils/assessments';
 import { createTextValidator, submitForm } from '../../../../utils/validation';
 import { AdHocScoringFields } from './AdHocScoringFields';
 
@@ -19,7 +20,7 @@ type TemplateName = (typeof TEMPLATE_NAMES)[number];
 interface AdHocValues {
   prompt?: string;
   correct?: string;
-  standards?: Schemas['Standard'][];
+  standards?: Tag[];
 }
 
 const validatePrompt = createTextValidator({
