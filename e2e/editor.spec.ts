@@ -1,4 +1,5 @@
 import { createTeacher, expect, test, type Account } from './harness';
+import { createClass } from './support/classes';
 import { createEditorDriver, createTaggedAssessment } from './support/editor';
 
 async function getOnlyAssessment(teacher: Account) {
@@ -161,4 +162,27 @@ test('deleting from the editor returns to a library without the assessment', asy
   await editor.pressButton('delete');
 
   await expect(page.getByText(t('assessments:empty.title'))).toBeVisible();
+});
+
+test('an assessment cannot be deleted while its session is live', async ({
+  openDevice,
+  t,
+}) => {
+  const teacher = await createTeacher();
+  await createTaggedAssessment(teacher);
+  await createClass(teacher);
+  const { page } = await openDevice(teacher);
+  const editor = createEditorDriver(page, t);
+  await editor.openAssessment('Unit rates');
+  await editor.pressButton('startSession');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('startSession'), exact: true })
+    .click();
+  await page.getByRole('button', { name: t('back') }).click();
+
+  await editor.pressButton('editor:menu');
+  await editor.pressButton('delete');
+
+  await expect(page.getByText(t('assessments:delete.liveTitle'))).toBeVisible();
 });

@@ -10,7 +10,7 @@ import {
 import { limits, type Schemas } from '../../services/api';
 import { createTextValidator, submitForm } from '../../utils/validation';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmRequestSheet } from '../ConfirmRequestSheet';
 import { FormSheet } from '../FormSheet';
 import { FormTextField } from '../FormTextField';
 
@@ -48,7 +48,7 @@ function DeleteTargetButton({
         label={t('target.delete')}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isDestructive
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
@@ -56,11 +56,7 @@ function DeleteTargetButton({
         title={t('target.deleteTitle', { code })}
         message={t('target.deleteMessage')}
         confirmLabel={t('common:delete')}
-        isLoading={deleteTarget.isPending}
-        error={deleteTarget.error}
-        onConfirm={() =>
-          deleteTarget.mutate(targetId, { onSuccess: onDeleted })
-        }
+        onConfirm={() => deleteTarget.mutateAsync(targetId).then(onDeleted)}
       />
     </>
   );

@@ -3,7 +3,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DeleteAssessmentSheet } from '../../../components/DeleteAssessmentSheet';
@@ -11,6 +10,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import type { SheetProps } from '../../../components/Sheet';
 import { useDraftStore } from '../../../hooks/contexts';
 import { getSaveStatus } from '../../../hooks/useDrafts';
+import { useSheets } from '../../../hooks/useSheets';
 import { useIsOnline } from '../../../store/connectionStore';
 import type { Draft } from '../../../store/drafts';
 import { showToast } from '../../../store/toastStore';
@@ -25,10 +25,9 @@ export function EditorMenu({ draft, ...sheetProps }: EditorMenuProps) {
   const navigation = useNavigation();
   const draftStore = useDraftStore();
   const status = getSaveStatus(draft, useIsOnline());
-  const [openSheet, setOpenSheet] = useState<
-    'preview' | 'discard' | 'delete' | null
-  >(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, closeSheet, getSheetProps } = useSheets<
+    'preview' | 'discard' | 'delete'
+  >();
   const { id, values } = draft;
   const title = values.title?.trim() || t('assessments:untitled');
 
@@ -46,7 +45,7 @@ export function EditorMenu({ draft, ...sheetProps }: EditorMenuProps) {
   const previewItem = {
     title: t('preview.title'),
     icon: Eye,
-    onPress: () => setOpenSheet('preview'),
+    onPress: () => openSheet('preview'),
   };
   const duplicateItem = {
     title: t('assessments:duplicate'),
@@ -56,7 +55,7 @@ export function EditorMenu({ draft, ...sheetProps }: EditorMenuProps) {
   const discardItem = {
     title: t('discard.action'),
     icon: Undo2,
-    onPress: () => setOpenSheet('discard'),
+    onPress: () => openSheet('discard'),
   };
 
   return (
@@ -73,19 +72,14 @@ export function EditorMenu({ draft, ...sheetProps }: EditorMenuProps) {
             title: t('common:delete'),
             icon: Trash,
             isDestructive: true,
-            onPress: () => setOpenSheet('delete'),
+            onPress: () => openSheet('delete'),
           },
         ]}
       />
-      <StudentPreviewSheet
-        isVisible={openSheet === 'preview'}
-        onClose={closeSheet}
-        values={values}
-      />
+      <StudentPreviewSheet {...getSheetProps('preview')} values={values} />
       <ConfirmSheet
         isDestructive
-        isVisible={openSheet === 'discard'}
-        onClose={closeSheet}
+        {...getSheetProps('discard')}
         icon={Undo2}
         title={t('discard.title')}
         message={t('discard.message')}
@@ -93,7 +87,7 @@ export function EditorMenu({ draft, ...sheetProps }: EditorMenuProps) {
         onConfirm={discardEdits}
       />
       <DeleteAssessmentSheet
-        assessment={openSheet === 'delete' ? { id, title } : null}
+        assessment={getSheetProps('delete').isVisible ? { id, title } : null}
         onClose={closeSheet}
         onDeleted={navigation.goBack}
       />

@@ -10,11 +10,12 @@ import type { LibraryItem } from './libraryItems';
 
 interface LibraryCardProps {
   item: LibraryItem;
+  isLive: boolean;
   onOpenMenu: () => void;
 }
 
-export function LibraryCard({ item, onOpenMenu }: LibraryCardProps) {
-  const { t } = useTranslation(['assessments', 'editor']);
+export function LibraryCard({ item, isLive, onOpenMenu }: LibraryCardProps) {
+  const { t } = useTranslation(['assessments', 'common', 'editor']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
 
@@ -23,7 +24,7 @@ export function LibraryCard({ item, onOpenMenu }: LibraryCardProps) {
     if (saveStatus === 'draft' || saveStatus === 'conflict') {
       return { label: t(`editor:status.${saveStatus}`), tone: 'warning' };
     }
-    return undefined;
+    return isLive ? { label: t('common:liveNow'), tone: 'accent' } : undefined;
   }
 
   return (

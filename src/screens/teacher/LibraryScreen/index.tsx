@@ -18,6 +18,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenList';
 import { Row } from '../../../components/Stack';
 import { useAssessments } from '../../../hooks/queries/useAssessments';
+import { useLiveSessions } from '../../../hooks/queries/useLiveSessions';
 import { useDraftState } from '../../../hooks/useDrafts';
 import { LibraryCard } from './LibraryCard';
 import { LibraryItemMenu } from './LibraryItemMenu';
@@ -31,6 +32,8 @@ export function LibraryScreen() {
   const { filters, isFiltered, clearFilters } = filterState;
   const assessments = useAssessments(filters);
   const { drafts } = useDraftState();
+  const liveIds =
+    useLiveSessions().data?.map(session => session.assessmentId) ?? [];
   const [isNewSheetVisible, setIsNewSheetVisible] = useState(false);
   const [menuItem, setMenuItem] = useState<LibraryItem | null>(null);
 
@@ -66,7 +69,11 @@ export function LibraryScreen() {
         items={items}
         getKey={item => item.id}
         renderItem={item => (
-          <LibraryCard item={item} onOpenMenu={() => setMenuItem(item)} />
+          <LibraryCard
+            item={item}
+            isLive={liveIds.includes(item.id)}
+            onOpenMenu={() => setMenuItem(item)}
+          />
         )}
         header={
           <>
