@@ -114,3 +114,18 @@ test('orgs', async ({ openDevice, t }) => {
   await page.getByText(t('orgs:leave.adminRole')).waitFor();
   await capture(page, 'org-leave');
 });
+
+test('share sheet', async ({ openDevice, t }) => {
+  const { page } = await openDevice(await createSchool());
+  await openTab(page, t('tabs.library'));
+  await page.getByRole('button', { name: /^Ratio warm-up/ }).click();
+  await page.getByText(t('sharing:changeAudience')).scrollIntoViewIfNeeded();
+  await capture(page, 'share-row');
+
+  await pressButton(page, t('sharing:changeAudience'));
+  await capture(page, 'share-sheet');
+  await page.getByRole('radio', { name: t('sharing:scopes.public') }).click();
+  await capture(page, 'share-sheet-public');
+  await page.getByRole('button', { name: t('sharing:scopes.network') }).click();
+  await capture(page, 'share-sheet-add-org');
+});
