@@ -6,6 +6,8 @@ import { Button } from '../Button';
 import { Divider } from '../Divider';
 
 const EXPANSION_COUNT = 40;
+/** The button takes the space of a row, so it never hides just one. */
+const MIN_HIDDEN_COUNT = 2;
 
 interface ExpandableRowsProps<Item> {
   items: Item[];
@@ -24,7 +26,11 @@ export function ExpandableRows<Item>({
   hasDividers = false,
 }: ExpandableRowsProps<Item>) {
   const { t } = useTranslation('mastery');
-  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const [requestedCount, setRequestedCount] = useState(initialCount);
+  const visibleCount =
+    items.length - requestedCount < MIN_HIDDEN_COUNT
+      ? items.length
+      : requestedCount;
   const nextCount = Math.min(items.length - visibleCount, EXPANSION_COUNT);
   return (
     <View>
@@ -39,7 +45,7 @@ export function ExpandableRows<Item>({
           size="small"
           variant="secondary"
           label={t('showMore', { count: nextCount })}
-          onPress={() => setVisibleCount(visibleCount + EXPANSION_COUNT)}
+          onPress={() => setRequestedCount(visibleCount + EXPANSION_COUNT)}
           style={styles.button}
         />
       )}

@@ -1,12 +1,18 @@
 import { memo } from 'react';
-import { Circle, G, Line } from 'react-native-svg';
+import { Circle, G, Line, Path, type PathProps } from 'react-native-svg';
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
+import { Area } from 'victory-native/lib/components/victory-primitives/area';
 import { useTheme } from '../../theme';
 import type { TrendPoint } from '../../utils/trend';
 import { getPointX, getPointY, PLOT_HEIGHT, PLOT_PADDING } from './geometry';
 
 export const GRID_PERCENTS = [100, 50, 0];
 const MIN_MARKER_SPACING = 10;
+
+/** Victory's own path adds accessibility props, but the chart has one label as a whole. */
+function DecorativePath({ d, style }: { d?: string; style?: PathProps }) {
+  return <Path d={d} {...style} />;
+}
 
 /** The grid, the line and its markers. It goes inside an Svg of the same width. */
 export const TrendPlot = memo(function TrendPlotContent({
@@ -34,6 +40,7 @@ export const TrendPlot = memo(function TrendPlotContent({
         <VictoryArea
           standalone={false}
           groupComponent={<G />}
+          dataComponent={<Area pathComponent={<DecorativePath />} />}
           width={width}
           height={PLOT_HEIGHT}
           padding={PLOT_PADDING}

@@ -2,6 +2,7 @@ import Grid from 'lucide-react-native/icons/grid-3x3';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { AnalyticsFilterBar } from '../../../components/AnalyticsFilterBar';
 import { ListRow } from '../../../components/ListRow';
 import { ErrorNotice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
@@ -42,6 +43,7 @@ export function ExportSheet({
   return (
     <Sheet isVisible={isVisible} onClose={closeSheet} title={t('export.title')}>
       <Text isSecondary>{t('export.message')}</Text>
+      <AnalyticsFilterBar />
       <View>
         {EXPORTS.map(({ name, url, icon }) => (
           <ListRow

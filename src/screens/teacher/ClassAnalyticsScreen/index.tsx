@@ -42,7 +42,7 @@ export function ClassAnalyticsScreen({ route }: ScreenProps<'ClassAnalytics'>) {
         <QueryState query={query} skeleton={<AnalyticsSkeleton />}>
           {analytics =>
             analytics.sessions.length + analytics.standards.length === 0 ? (
-              <NoResultsState />
+              <NoResultsState classId={classId} />
             ) : (
               <ClassOverview classId={classId} analytics={analytics} />
             )

@@ -58,7 +58,7 @@ export function HeatMapScreen({ route, navigation }: ScreenProps<'HeatMap'>) {
       ) : (
         <ScreenScroll onRefresh={query.refetch}>
           <QueryState query={query} skeleton={<AnalyticsSkeleton />}>
-            {() => <NoResultsState />}
+            {() => <NoResultsState classId={classId} />}
           </QueryState>
         </ScreenScroll>
       )}

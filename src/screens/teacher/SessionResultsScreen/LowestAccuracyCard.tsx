@@ -50,6 +50,11 @@ export function LowestAccuracyCard({
         </Text>
       </Row>
       <Text numberOfLines={6}>{summary}</Text>
+      {question.prompt ? (
+        <Text variant="caption" isSecondary numberOfLines={2}>
+          {question.prompt}
+        </Text>
+      ) : null}
       <Row gap="sm" isWrapping style={styles.actions}>
         <Button
           size="small"

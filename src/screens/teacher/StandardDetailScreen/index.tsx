@@ -34,7 +34,7 @@ export function StandardDetailScreen({
         <QueryState query={query} skeleton={<AnalyticsSkeleton />}>
           {({ mastery, recentMastery, sessions, students, questions }) =>
             mastery.questionCount === 0 ? (
-              <NoResultsState />
+              <NoResultsState classId={classId} />
             ) : (
               <>
                 <MasteryComparison overall={mastery} recent={recentMastery} />

@@ -32,7 +32,7 @@ export function SessionHistory({
   }
 
   if (sessions.length + standards.length === 0) {
-    return <NoResultsState />;
+    return <NoResultsState classId={classId} />;
   }
   return (
     <>
