@@ -37,8 +37,10 @@ function toPattern(stem: string) {
 
 /** Whether each word of `query` starts a word of the `searchTextColumn`, in any order. */
 export function matchesWords(column: Column, query: string) {
-  const conditions = listStems(query).map(
-    stem => sql`${column} ~ ${toPattern(stem)}`,
-  );
+  const conditions = listStems(query).map(stem => {
+    // The substring test rejects most rows at half the cost of the pattern.
+    const [prefix] = stem.split(/['\u2019]/);
+    return sql`(strpos(${column}, ${prefix}) > 0 and ${column} ~ ${toPattern(stem)})`;
+  });
   return and(...conditions) ?? sql`false`;
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAssessment } from '../support/assessments.ts';
+import { createAssessment, findStandard } from '../support/assessments.ts';
 import { createOrg, createOrgWithMember } from '../support/orgs.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -56,6 +56,30 @@ describe('GET /shared-assessments', () => {
     await createAssessment(owner, { shareScope: 'school', shareOrgId });
 
     expect(await listTitles({ shareOrgId })).toEqual([]);
+  });
+
+  it('searches the tags of the latest save', async () => {
+    const {
+      admin,
+      org: { id: shareOrgId },
+    } = await createOrgWithMember(server);
+    const assessment = await createAssessment(admin, {
+      shareScope: 'school',
+      shareOrgId,
+    });
+    const standardIds = [(await findStandard(admin, '8.G.B.7')).id];
+    const questions = [{ ...assessment.questions[0], standardIds }];
+    const search = async (query: string) =>
+      (await admin.get('/shared-assessments').query({ shareOrgId, query })).body
+        .items;
+
+    await admin.put(`/assessments/${assessment.id}`, {
+      ...assessment,
+      questions,
+    });
+
+    expect(await search('8g7')).toHaveLength(1);
+    expect(await search('6rp2')).toHaveLength(0);
   });
 
   it('lists each assessment once across pages', async () => {

@@ -61,6 +61,8 @@ export const assessments = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     title: text().notNull(),
     searchText: searchTextColumn(sql`title`),
+    /** The questions' distinct tags in order, repeated here so that a search reads no questions. */
+    standardIds: uuid().array().notNull().default([]),
     format: assessmentFormat().notNull(),
     kind: assessmentKind().notNull(),
     shareScope: shareScope().notNull().default('private'),

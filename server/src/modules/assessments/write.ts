@@ -45,7 +45,10 @@ async function toAssessmentColumns(
   await requireTaggableStandards(tx, teacherId, content);
   await requireShareOrg(tx, teacherId, content);
   const { title, format, kind, shareScope, shareOrgId } = content;
-  return { title, format, kind, shareScope, shareOrgId };
+  const standardIds = [
+    ...new Set(content.questions.flatMap(question => question.standardIds)),
+  ];
+  return { title, format, kind, shareScope, shareOrgId, standardIds };
 }
 
 /** The lock orders this transaction with other saves and with a session's Start. */
