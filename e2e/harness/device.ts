@@ -49,7 +49,7 @@ async function controlServerAccess(page: Page) {
 }
 
 /** Stores the session for the first launch only, so that a sign-out survives a reload. */
-async function storeAuthSession(page: Page, { token, user }: Account) {
+export async function storeAuthSession(page: Page, { token, user }: Account) {
   await page.addInitScript(
     ({ key, value }) => {
       if (sessionStorage.getItem('hasLaunched') === null) {

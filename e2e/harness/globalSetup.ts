@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { InlineConfig } from 'vite';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -12,7 +13,7 @@ import { startPreview } from './startPreview';
 import { startServer } from './startServer';
 
 /** Gives the run its own database and ports, so several runs can share a machine. */
-export default async function setUpEnvironment() {
+export async function startEnvironment(previewOverrides: InlineConfig = {}) {
   const databaseUrl = replaceDatabaseName(
     settings.databaseUrl,
     `bellslip_e2e_${randomBytes(6).toString('hex')}`,
@@ -24,7 +25,7 @@ export default async function setUpEnvironment() {
   cleanup.add(() => dropDatabase(databaseUrl));
 
   const serverStart = startServer(databaseUrl, apiUrl, cleanup);
-  const previewStart = startPreview(apiUrl, cleanup);
+  const previewStart = startPreview(apiUrl, cleanup, previewOverrides);
   try {
     const [, previewUrl] = await Promise.all([serverStart, previewStart]);
     setEnvironment({ databaseUrl, apiUrl, previewUrl });
@@ -34,4 +35,8 @@ export default async function setUpEnvironment() {
     throw error;
   }
   return cleanup.run;
+}
+
+export default function setUpEnvironment() {
+  return startEnvironment();
 }

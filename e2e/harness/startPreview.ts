@@ -1,7 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createLogger, build, mergeConfig, preview } from 'vite';
+import {
+  createLogger,
+  build,
+  mergeConfig,
+  preview,
+  type InlineConfig,
+} from 'vite';
 import { createViteConfig } from '../../dev/preview/createViteConfig';
 import type { Cleanup } from './cleanup';
 
@@ -9,10 +15,11 @@ import type { Cleanup } from './cleanup';
 export async function startPreview(
   apiUrl: string,
   cleanup: Cleanup,
+  overrides: InlineConfig,
 ): Promise<string> {
   const outDir = await mkdtemp(path.join(tmpdir(), 'bellslip-preview-'));
   cleanup.add(() => rm(outDir, { recursive: true }));
-  const config = mergeConfig(createViteConfig(apiUrl), {
+  const config = mergeConfig(mergeConfig(createViteConfig(apiUrl), overrides), {
     logLevel: 'error',
     build: { outDir },
     preview: { port: 0 },

@@ -53,7 +53,6 @@ function selectOutline(snapshot: Snapshot): SessionOutline {
     questions,
     students,
     flags,
-    clockOffsetMs: snapshot.clockOffsetMs,
     questionRuns: snapshot.questionRuns.map(omitTiles),
   };
 }

@@ -21,10 +21,10 @@ export interface Snapshot extends Omit<
   clockOffsetMs: number;
 }
 
-/** The part of a snapshot that no answer changes. */
+/** The part of a snapshot that neither an answer nor a mere refetch changes. */
 export interface SessionOutline extends Omit<
   Snapshot,
-  'questionRuns' | 'serverTime'
+  'questionRuns' | 'serverTime' | 'clockOffsetMs'
 > {
   questionRuns: QuestionRun[];
 }

@@ -79,7 +79,7 @@ export function QuestionPager({ view, onSelect, onAdd }: QuestionPagerProps) {
         </Touchable>
       )}
       <View style={styles.status}>
-        <RunStatusBadge run={view.run} clockOffsetMs={outline.clockOffsetMs} />
+        <RunStatusBadge run={view.run} />
       </View>
     </Row>
   );

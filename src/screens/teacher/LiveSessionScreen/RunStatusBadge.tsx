@@ -4,10 +4,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
+import { useSnapshotSelector } from '../../../hooks/queries/useTeacherSnapshot';
 import type { QuestionRun } from '../../../utils/liveSession/types';
 
 /** "0:48", "12:05" or "1:02:09" */
-export function formatDuration(durationMs: number): string {
+function formatDuration(durationMs: number): string {
   const totalSeconds = Math.max(0, Math.floor(durationMs / 1000));
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
@@ -16,15 +17,17 @@ export function formatDuration(durationMs: number): string {
   return `${start}:${pad(totalSeconds % 60)}`;
 }
 
-/** `openedAtMs` is on the device's clock. */
-function OpenBadge({ openedAtMs }: { openedAtMs: number }) {
+function OpenBadge({ run }: { run: QuestionRun }) {
   const { t } = useTranslation('live');
+  const clockOffsetMs =
+    useSnapshotSelector(run.sessionId, snapshot => snapshot.clockOffsetMs) ?? 0;
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNowMs(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  const label = `${t('runStatus.open')} · ${formatDuration(nowMs - openedAtMs)}`;
+  const elapsedMs = nowMs + clockOffsetMs - Date.parse(run.openedAt);
+  const label = `${t('runStatus.open')} · ${formatDuration(elapsedMs)}`;
   return (
     <View role="timer" style={styles.timer}>
       <Badge tone="accent" icon={Radio} label={label} />
@@ -32,18 +35,13 @@ function OpenBadge({ openedAtMs }: { openedAtMs: number }) {
   );
 }
 
-interface RunStatusBadgeProps {
-  run: QuestionRun | undefined;
-  clockOffsetMs: number;
-}
-
-export function RunStatusBadge({ run, clockOffsetMs }: RunStatusBadgeProps) {
+export function RunStatusBadge({ run }: { run: QuestionRun | undefined }) {
   const { t } = useTranslation('live');
   if (!run) {
     return <Badge label={t('runStatus.unlaunched')} />;
   }
   return run.state === 'open' ? (
-    <OpenBadge openedAtMs={Date.parse(run.openedAt) - clockOffsetMs} />
+    <OpenBadge run={run} />
   ) : (
     <Badge icon={Lock} label={t('runStatus.closed')} />
   );
