@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { limits, type Schemas } from '../services/api';
+import { toCalendarDate } from './calendarDate';
 
 export type Goal = Schemas['Goal'];
 type Mastery = Schemas['Mastery'];
@@ -15,16 +16,6 @@ export interface GoalValues {
   standard?: Pick<Mastery, 'standardId' | 'code' | 'description'>;
   targetPct: string;
   dueDate: string;
-}
-
-/** The calendar date of `instant` in the device's time zone. */
-export function toCalendarDate(instant: Date): string {
-  return moment(instant).format(moment.HTML5_FMT.DATE);
-}
-
-/** The local midnight of a calendar date. `new Date` would read it as UTC and shift the day. */
-export function parseCalendarDate(date: string): Date {
-  return moment(date, moment.HTML5_FMT.DATE).toDate();
 }
 
 export function getGoalState(goal: Goal, now: Date) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteGoal } from '../../hooks/queries/useGoals';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmRequestSheet } from '../ConfirmRequestSheet';
 
 interface DeleteGoalButtonProps {
   goalId: string;
@@ -14,17 +14,6 @@ export function DeleteGoalButton({ goalId, onDeleted }: DeleteGoalButtonProps) {
   const { t } = useTranslation(['goals', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteGoal = useDeleteGoal();
-
-  function closeConfirmation() {
-    setIsConfirming(false);
-    deleteGoal.reset();
-  }
-
-  function handleDeleted() {
-    closeConfirmation();
-    onDeleted();
-  }
-
   return (
     <>
       <Button
@@ -34,19 +23,15 @@ export function DeleteGoalButton({ goalId, onDeleted }: DeleteGoalButtonProps) {
         icon={Trash}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isVisible={isConfirming}
-        onClose={closeConfirmation}
+        onClose={() => setIsConfirming(false)}
         icon={Trash}
         title={t('delete.title')}
         message={t('delete.message')}
         confirmLabel={t('common:delete')}
         isDestructive
-        isLoading={deleteGoal.isPending}
-        error={deleteGoal.error}
-        onConfirm={() =>
-          deleteGoal.mutate(goalId, { onSuccess: handleDeleted })
-        }
+        onConfirm={() => deleteGoal.mutateAsync(goalId).then(onDeleted)}
       />
     </>
   );

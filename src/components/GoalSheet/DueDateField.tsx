@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/contexts';
 import { formatDate } from '../../i18n/format';
 import { useTheme } from '../../theme';
-import { parseCalendarDate, toCalendarDate } from '../../utils/goals';
-import { PickerField } from './PickerField';
+import { parseCalendarDate, toCalendarDate } from '../../utils/calendarDate';
+import { PickerField } from '../PickerField';
 
 export function DueDateField() {
   const { t, i18n } = useTranslation(['goals', 'common']);

@@ -10,7 +10,7 @@ import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { Column } from '../Stack';
 import { StandardPickerSheet } from '../StandardPickerSheet';
-import { PickerField } from './PickerField';
+import { PickerField } from '../PickerField';
 
 const SHORTCUT_COUNT = 8;
 

@@ -1,4 +1,5 @@
 import { FORM_ERROR } from 'final-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveGoal } from '../../hooks/queries/useGoals';
 import { limits } from '../../services/api';
@@ -19,7 +20,16 @@ interface GoalSheetProps {
 export function GoalSheet({ initialValues, onClose, onSaved }: GoalSheetProps) {
   const { t } = useTranslation('goals');
   const saveGoal = useSaveGoal();
-  const goalId = initialValues?.goalId;
+  // The form keeps its values while the sheet slides out.
+  const [shownValues, setShownValues] = useState(initialValues);
+  if (initialValues && initialValues !== shownValues) {
+    setShownValues(initialValues);
+  }
+  const formValues = initialValues ?? shownValues;
+  if (!formValues) {
+    return null;
+  }
+  const { goalId } = formValues;
 
   async function handleSubmit({ standard, dueDate, ...values }: GoalValues) {
     const targetPct = parseTargetPct(values.targetPct);
@@ -47,7 +57,7 @@ export function GoalSheet({ initialValues, onClose, onSaved }: GoalSheetProps) {
       onClose={onClose}
       title={t(goalId ? 'form.editTitle' : 'create')}
       submitLabel={t('form.submit')}
-      initialValues={initialValues ?? undefined}
+      initialValues={formValues}
       onSubmit={handleSubmit}
     >
       {({ values }) => (

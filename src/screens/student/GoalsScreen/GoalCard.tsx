@@ -7,12 +7,12 @@ import { ProgressRing } from '../../../components/ProgressRing';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatDate, formatPercent } from '../../../i18n/format';
-import { limits } from '../../../services/api';
+import { formatQuestionsSoFar } from '../../../i18n/masteryText';
 import { useTheme } from '../../../theme';
+import { parseCalendarDate } from '../../../utils/calendarDate';
 import {
   formatPercentBelow,
   getGoalState,
-  parseCalendarDate,
   type Goal,
 } from '../../../utils/goals';
 
@@ -50,10 +50,7 @@ export function GoalCard({ goal, onPress }: GoalCardProps) {
       : formatPercentBelow(progressPct, 100);
   const detailText =
     masteryPct === null
-      ? t('mastery:questionsSoFar', {
-          questionCount: goal.questionCount,
-          minimum: limits.minMasteryQuestions,
-        })
+      ? formatQuestionsSoFar(goal.questionCount)
       : t('progress', { percent: progressText });
   const label = [
     goal.code,

@@ -1,13 +1,13 @@
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { ExpandableRows } from '../../../components/ExpandableRows';
 import { MasteryRow } from '../../../components/MasteryRow';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { Column } from '../../../components/Stack';
+import { SectionCard } from '../../../components/SectionCard';
 import { useGoals } from '../../../hooks/queries/useGoals';
 import type { Schemas } from '../../../services/api';
+import { spacing } from '../../../theme';
 import { findSuggestedSkill } from '../../../utils/goals';
 
 const INITIAL_SKILL_COUNT = 8;
@@ -29,25 +29,25 @@ export function SkillsCard({ skills, onCreateGoal }: SkillsCardProps) {
   const goals = useGoals().data;
   const suggestedSkill = goals && findSuggestedSkill(skills, goals);
   return (
-    <Card>
-      <Column gap="xs">
-        <SectionHeader title={t('skills')} />
-        <ExpandableRows
-          items={[...skills].sort(compareSkills)}
-          initialCount={INITIAL_SKILL_COUNT}
-          getKey={skill => skill.standardId}
-          renderItem={skill => <MasteryRow mastery={skill} />}
+    <SectionCard title={t('skills')}>
+      <ExpandableRows
+        items={[...skills].sort(compareSkills)}
+        initialCount={INITIAL_SKILL_COUNT}
+        getKey={skill => skill.standardId}
+        renderItem={skill => <MasteryRow mastery={skill} />}
+      />
+      {suggestedSkill && (
+        <Button
+          label={t('goals:suggestion.action', { code: suggestedSkill.code })}
+          variant="secondary"
+          size="small"
+          icon={Target}
+          onPress={() => onCreateGoal(suggestedSkill)}
+          style={styles.button}
         />
-        {suggestedSkill && (
-          <Button
-            label={t('goals:suggestion.action', { code: suggestedSkill.code })}
-            variant="secondary"
-            size="small"
-            icon={Target}
-            onPress={() => onCreateGoal(suggestedSkill)}
-          />
-        )}
-      </Column>
-    </Card>
+      )}
+    </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginBottom: spacing.sm } });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AnalyticsSkeleton } from '../../../components/AnalyticsSkeleton';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { GoalSheet } from '../../../components/GoalSheet';
@@ -26,7 +27,7 @@ export function ProgressScreen({
   route,
   navigation: tabs,
 }: BottomTabScreenProps<StudentTabRoutes, 'Progress'>) {
-  const { t } = useTranslation(['progress', 'common']);
+  const { t } = useTranslation(['progress', 'common', 'mastery']);
   const navigation = useNavigation();
   const classId = route.params?.classId;
   const query = useProgress(classId);
@@ -73,7 +74,7 @@ export function ProgressScreen({
   function renderSession(session: Schemas['ScoredSession']) {
     const details = [session.className, formatDate(session.startedAt)];
     if (session.scorePct === null) {
-      details.push(t('unscored'));
+      details.push(t('mastery:notScored'));
     }
     return (
       <SessionRow
@@ -100,7 +101,9 @@ export function ProgressScreen({
               classId={classId}
               onChange={id => tabs.setParams({ classId: id })}
             />
-            <QueryState query={query}>{renderSummary}</QueryState>
+            <QueryState query={query} skeleton={<AnalyticsSkeleton />}>
+              {renderSummary}
+            </QueryState>
           </>
         }
       />

@@ -1,0 +1,179 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createErrorResponse, renderApp } from '../../../../dev/testing';
+import { pressButton } from '../../../../dev/testing/interactions';
+import {
+  buildClosedQuestion,
+  buildFeedback,
+  buildOpenQuestion,
+  buildResponse,
+  buildStudentSession,
+  buildStudentSnapshot,
+} from '../../../../dev/testing/studentFixtures';
+import type { StudentQuestion } from '../../../utils/studentSnapshot';
+
+const SNAPSHOT = 'GET /sessions/{id}/student-snapshot';
+const SUBMIT = 'POST /question-runs/{id}/responses';
+const sessionEvent = { sessionId: 'session-1', classId: 'class-1' };
+const runEvent = { sessionId: 'session-1', questionRuns: [] };
+
+async function renderAnswerScreen(
+  questions: StudentQuestion[],
+  sessionOverrides = {},
+) {
+  const liveSession = {
+    ...buildStudentSession(),
+    questionCount: 3,
+    participation: null,
+  };
+  const app = await renderApp({
+    role: 'student',
+    responses: {
+      'GET /sessions/live': { items: [liveSession] },
+      [SNAPSHOT]: buildStudentSnapshot(questions, sessionOverrides),
+      [SUBMIT]: buildResponse(),
+    },
+  });
+  await pressButton(/^Answer now/);
+  await screen.findByText(/^Question \d of 3/);
+  return app;
+}
+
+async function submitChoice() {
+  await userEvent.press(screen.getByRole('radio', { name: 'B, 25' }));
+  await pressButton('Submit');
+}
+
+it('disables Submit until there is an answer', async () => {
+  await renderAnswerScreen([buildOpenQuestion(1)]);
+
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+it('shows "Submitted" only after the server acknowledges', async () => {
+  const { server } = await renderAnswerScreen([buildOpenQuestion(1)]);
+  let acknowledge = () => {};
+  server.respond({
+    [SUBMIT]: new Promise(resolve => {
+      acknowledge = () => resolve(buildResponse());
+    }),
+  });
+  await submitChoice();
+  await screen.findByRole('button', { name: 'Submit', busy: true });
+  expect(screen.queryByText('Submitted')).toBeNull();
+
+  acknowledge();
+
+  expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+});
+
+it('gives a haptic tap on Submit', async () => {
+  const { device } = await renderAnswerScreen([buildOpenQuestion(1)]);
+
+  await submitChoice();
+
+  await screen.findByText('Submitted');
+  expect(device.state.hapticTypes).toContain('impact');
+});
+
+it('keeps the choice and does not resend it after a server failure', async () => {
+  const { server } = await renderAnswerScreen([buildOpenQuestion(1)]);
+  server.respond({ [SUBMIT]: createErrorResponse(500, 'internalError') });
+
+  await submitChoice();
+
+  await screen.findByText(/not sure that got through/);
+  expect(screen.getByRole('radio', { name: 'B, 25' })).toBeChecked();
+  expect(server.getRequests(SUBMIT)).toHaveLength(1);
+});
+
+it('refuses text over the length limit without cutting it', async () => {
+  await renderAnswerScreen([buildOpenQuestion(1, { type: 'text' })]);
+  const answer = 'a'.repeat(501);
+
+  await userEvent.paste(screen.getByLabelText('Your answer'), answer);
+
+  expect(screen.getByText('Use 500 characters or fewer')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(answer);
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+it('returns to the stored answer when a change is cancelled', async () => {
+  await renderAnswerScreen([
+    buildOpenQuestion(1, { response: buildResponse() }),
+  ]);
+  await pressButton('Change answer');
+  await userEvent.press(screen.getByRole('radio', { name: 'A, 10' }));
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('You answered 25')).toBeOnTheScreen();
+});
+
+it('keeps the previous result above the next question until it is dismissed', async () => {
+  const feedback = buildFeedback({ explanation: 'Half of 50 is 25.' });
+  await renderAnswerScreen([
+    buildClosedQuestion(1, { response: buildResponse(), feedback }),
+    buildOpenQuestion(2),
+  ]);
+  expect(screen.getByText('Half of 50 is 25.')).toBeOnTheScreen();
+
+  await pressButton('Hide this result');
+
+  expect(screen.queryByText('Correct!')).toBeNull();
+});
+
+it('shows no result for a closed question without feedback', async () => {
+  await renderAnswerScreen([
+    buildClosedQuestion(1, { response: buildResponse() }),
+  ]);
+
+  expect(screen.getByText('Question closed')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting for your teacher')).toBeOnTheScreen();
+  expect(screen.queryByText('Correct!')).toBeNull();
+});
+
+it('counts the questions left when all are open', async () => {
+  await renderAnswerScreen(
+    [1, 2, 3].map(number => buildOpenQuestion(number)),
+    { launchMode: 'concurrent' },
+  );
+
+  await submitChoice();
+
+  expect(await screen.findByText('2 questions left')).toBeOnTheScreen();
+});
+
+it('carries no choice over to the question that replaces it', async () => {
+  const { server } = await renderAnswerScreen([buildOpenQuestion(1)]);
+  await userEvent.press(screen.getByRole('radio', { name: 'B, 25' }));
+  const questions = [buildClosedQuestion(1), buildOpenQuestion(2)];
+  server.respond({ [SNAPSHOT]: buildStudentSnapshot(questions) });
+
+  server.emit('questionOpened', runEvent);
+
+  await screen.findByText('Prompt 2');
+  expect(screen.getByRole('radio', { name: 'B, 25' })).not.toBeChecked();
+});
+
+it('keeps refetching after the refetch for an event fails', async () => {
+  const { server } = await renderAnswerScreen([buildOpenQuestion(1)]);
+  // The first request and the query client's one retry.
+  const failures = [1, 2].map(() => createErrorResponse(500, 'internalError'));
+  const snapshot = buildStudentSnapshot([buildClosedQuestion(1)]);
+  server.respond({ [SNAPSHOT]: () => failures.pop() ?? snapshot });
+
+  server.emit('questionClosed', runEvent);
+
+  expect(await screen.findByText('Question closed')).toBeOnTheScreen();
+});
+
+it('keeps the screen awake until the session ends', async () => {
+  const { server, device } = await renderAnswerScreen([buildOpenQuestion(1)]);
+  expect(device.state.isKeepAwakeActive).toBe(true);
+  server.respond({ [SNAPSHOT]: buildStudentSnapshot([], { state: 'ended' }) });
+
+  server.emit('sessionEnded', sessionEvent);
+
+  await screen.findByText('Session ended');
+  await waitFor(() => expect(device.state.isKeepAwakeActive).toBe(false));
+});
