@@ -10,6 +10,9 @@ const MAX_FRAME_COUNT = 8;
 /** These concern a web page's structure or keyboard scrolling, which a phone screen does not have. */
 const WEB_ONLY_RULES = ['document-title', 'scrollable-region-focusable'];
 
+/** react-native-web removes the dialog role, but not aria-modal, from a sheet that another covers. */
+const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
+
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let previousImage = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
@@ -25,6 +28,7 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .exclude(COVERED_MODAL_SELECTOR)
     .options({ resultTypes: ['violations'] })
     .disableRules(WEB_ONLY_RULES)
     .analyze();

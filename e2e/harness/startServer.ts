@@ -8,18 +8,18 @@ import { ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../scripts/support/paths';
 import { runServerScript } from '../../scripts/support/server';
 import type { Cleanup } from './cleanup';
 
-const LOG_PATH = path.join(ROOT_DIRECTORY, '.cache/e2e-server.log');
-
 /** Migrates the database, and starts the real server from its source. */
 export async function startServer(
   databaseUrl: string,
   apiUrl: string,
   cleanup: Cleanup,
+  logFileName = 'e2e-server.log',
 ): Promise<void> {
+  const logPath = path.join(ROOT_DIRECTORY, '.cache', logFileName);
   const { hostname, port } = new URL(apiUrl);
   const env = { DATABASE_URL: databaseUrl, HOST: hostname, PORT: port };
-  await mkdir(path.dirname(LOG_PATH), { recursive: true });
-  const logFile = openSync(LOG_PATH, 'w');
+  await mkdir(path.dirname(logPath), { recursive: true });
+  const logFile = openSync(logPath, 'w');
   await runServerScript('migrate:dev', {
     env,
     stdio: ['ignore', logFile, 'inherit'],
@@ -47,7 +47,7 @@ export async function startServer(
     .toBe(true);
   if (server.exitCode !== null) {
     throw new Error(
-      `The server exited with ${server.exitCode}; see ${LOG_PATH}`,
+      `The server exited with ${server.exitCode}; see ${logPath}`,
     );
   }
 }
