@@ -20,11 +20,11 @@ export function HeatMapRow({ student, page, onPress }: HeatMapRowProps) {
   const { t } = useTranslation('flags');
   const { colors } = useTheme();
   const cells = page.standards.map(({ standardId, code }) => ({
-    standardId,
-    code,
     questionCount: 0,
     masteryPct: null,
     ...student.standards.find(cell => cell.standardId === standardId),
+    standardId,
+    code,
   }));
   const labelParts = [
     student.displayName,
