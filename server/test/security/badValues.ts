@@ -5,7 +5,7 @@ import fc from 'fast-check';
 export function getFuzzOptions(inputCount: number) {
   return {
     seed: Number(process.env.FUZZ_SEED ?? 1),
-    numRuns: inputCount * Number(process.env.FUZZ_RUNS_PER_INPUT ?? 15),
+    numRuns: inputCount * Number(process.env.FUZZ_RUNS_PER_INPUT ?? 18),
     endOnFailure: true,
   };
 }
@@ -76,6 +76,16 @@ const oversized = [
   'x'.repeat(200_000),
   Array(5000).fill(0),
   createNestedArray(1000),
+];
+
+/** Tried on every input, before the random values. */
+export const commonBadValues = [
+  'a\0b',
+  '\ud800',
+  'x'.repeat(1001),
+  2 ** 31,
+  null,
+  {},
 ];
 
 export const badValue = fc.oneof(

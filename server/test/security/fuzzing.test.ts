@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { badValue, getFuzzOptions } from './badValues.ts';
+import { badValue, commonBadValues, getFuzzOptions } from './badValues.ts';
 import {
   createFixture,
   getDatabaseFingerprint,
@@ -68,7 +68,12 @@ describe('a valid request with one bad value', () => {
             }
           },
         ),
-        getFuzzOptions(inputPaths.length),
+        {
+          ...getFuzzOptions(inputPaths.length),
+          examples: inputPaths.flatMap(inputPath =>
+            commonBadValues.map(value => [inputPath, value]),
+          ),
+        },
       );
     },
   );
