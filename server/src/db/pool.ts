@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 
 // Shorter than the app's request timeout, so that the app receives the 503.
 const CONNECTION_TIMEOUT_MS = 8000;
+// When a host vanishes, its peer starts probing, or frees its locks, after this long.
+const DEAD_PEER_TIMEOUT_MS = 30_000;
 const IDLE_POLL_INTERVAL_MS = 10;
 
 export function createPool(databaseUrl: string, size: number, logger: Logger) {
@@ -14,6 +16,8 @@ export function createPool(databaseUrl: string, size: number, logger: Logger) {
     min: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: DEAD_PEER_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: DEAD_PEER_TIMEOUT_MS,
     application_name: 'bellslip',
     // Compiling an analytics query takes several times as long as running it.
     options: '-c jit=off',

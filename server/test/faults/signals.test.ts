@@ -1,7 +1,7 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
-import pg from 'pg';
+import { describe, expect, it } from 'vitest';
 import { createOpenQuestionRun, submitResponse } from '../support/sessions.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
+import { holdLocks } from '../support/locks.ts';
 import { createTestDatabase } from '../support/testServer.ts';
 import { registerStudent } from '../support/clients.ts';
 import {
@@ -16,23 +16,6 @@ import {
 } from './support.ts';
 
 const database = await createTestDatabase();
-
-/** Holds a lock that makes every answer wait. */
-async function lockQuestionRuns() {
-  const client = new pg.Client(database.url);
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query('begin; select from question_runs for update');
-  return {
-    async countWaiters() {
-      const { rowCount } = await client.query(
-        'select from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))',
-      );
-      return rowCount;
-    },
-    release: () => client.query('commit'),
-  };
-}
 
 describe('SIGKILL during a burst', () => {
   it('loses no acknowledged answer', async () => {
@@ -91,7 +74,10 @@ describe('SIGTERM', () => {
   it('lets a request in flight finish', async () => {
     const server = await spawnServerForTest(database.url);
     const { student, questionRun } = await createOpenQuestionRun(server);
-    const lock = await lockQuestionRuns();
+    const lock = await holdLocks(
+      database.url,
+      'select from question_runs for update',
+    );
     const status = submitResponse(student, questionRun, '25').then(
       response => response.status,
     );

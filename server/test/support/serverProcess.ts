@@ -42,6 +42,7 @@ export async function startServerProcess(
         return match;
       }
       if (hasExited) {
+        await stop();
         throw new Error(`The server exited before logging ${pattern}:\n${log}`);
       }
       await setTimeout(LOG_POLL_INTERVAL_MS);
