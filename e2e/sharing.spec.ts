@@ -1,17 +1,13 @@
 import { createTeacher, expect, test } from './harness';
 import { getField, pressButton } from './support/accounts';
-import {
-  createOrg,
-  createTaggedAssessment,
-  joinOrg,
-  openOrgs,
-} from './support/orgs';
+import { createTaggedAssessment } from './support/editor';
+import { createOrg, joinOrg, openOrgs } from './support/orgs';
 
 async function openEditor(openDevice, teacher, fields = {}) {
-  const { id } = await createTaggedAssessment(teacher, fields);
+  const { id } = await createTaggedAssessment(teacher, ['First'], fields);
   const { page } = await openDevice(teacher);
   await page.getByRole('tab', { name: 'Library' }).click();
-  await page.getByRole('button', { name: /^Percent of a number/ }).click();
+  await page.getByRole('button', { name: /^Unit rates/ }).click();
   return {
     page,
     shareSwitch: page.getByRole('switch', { name: /^Share/ }),

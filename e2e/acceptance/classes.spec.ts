@@ -26,8 +26,9 @@ test("acceptance check 3: a student joins by code and the teacher's count goes u
   const { page: studentPage } = await openDevice(await createStudent());
   await expect(teacherPage.getByText('Period 3 · 0 students')).toBeVisible();
 
-  await studentPage.getByRole('textbox').fill(joinCode);
-  await studentPage.getByRole('textbox').press('Enter');
+  await getField(studentPage, 'Join class').fill(joinCode);
+  await pressButton(studentPage, 'Join');
+  await pressButton(studentPage, 'Not now');
 
   await expect(
     studentPage.getByText('Period 3 Math', { exact: true }),

@@ -1,10 +1,7 @@
 import { createTeacher, expect, test, type Account } from '../harness';
 import { getField, pressButton } from '../support/accounts';
-import {
-  createOrgInApp,
-  createTaggedAssessment,
-  joinOrgInApp,
-} from '../support/orgs';
+import { createTaggedAssessment } from '../support/editor';
+import { createOrgInApp, joinOrgInApp } from '../support/orgs';
 
 const TITLE = 'Lincoln percent check';
 
@@ -18,7 +15,9 @@ function getCard(page) {
 
 /** Creates the school and shares the assessment with it, both in the app. */
 async function shareWithNewSchool(openDevice, owner: Account) {
-  const { id } = await createTaggedAssessment(owner, { title: TITLE });
+  const { id } = await createTaggedAssessment(owner, ['First'], {
+    title: TITLE,
+  });
   const { page } = await openDevice(owner);
   const inviteCode = await createOrgInApp(page, 'School', 'Lincoln Middle');
   await openTab(page, 'Library');
@@ -63,7 +62,7 @@ test('acceptance check 10: a teacher in another district does not see a school a
   await shareWithNewSchool(openDevice, await createTeacher('Teacher A'));
   const teacherC = await createTeacher('Teacher C');
   // A visible assessment with a similar title shows when the list has loaded.
-  await createTaggedAssessment(await createTeacher(), {
+  await createTaggedAssessment(await createTeacher(), ['First'], {
     title: `Public ${TITLE}`,
     shareScope: 'public',
   });

@@ -8,7 +8,7 @@ import {
 } from '../harness';
 import { getField, pressButton } from '../support/accounts';
 import { createClass, enrollStudents } from '../support/classes';
-import { createTaggedAssessment } from '../support/orgs';
+import { createTaggedAssessment } from '../support/editor';
 import { openQuestion, startSession } from '../support/sessions';
 
 const STUDENT_NAMES = [

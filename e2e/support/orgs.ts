@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, type Account } from '../harness';
 import { getAccountTab, getField, pressButton } from './accounts';
-import { buildQuestion, createAssessment, createTarget } from './assessments';
 
 export function createOrg(teacher: Account, fields = {}) {
   return teacher.api.post('/orgs', {
@@ -13,12 +12,6 @@ export function createOrg(teacher: Account, fields = {}) {
 
 export function joinOrg(teacher: Account, { inviteCode }) {
   return teacher.api.post('/orgs/join', { inviteCode });
-}
-
-export async function createTaggedAssessment(teacher: Account, fields = {}) {
-  const target = await createTarget(teacher);
-  const questions = [buildQuestion({ standardIds: [target.id] })];
-  return createAssessment(teacher, { questions, ...fields });
 }
 
 export async function openOrgs(page: Page) {

@@ -14,19 +14,26 @@ import { Text } from '../Text';
 const MAX_CARD_FONT_SIZE = 44;
 const LETTER_SPACING_EM = 0.1;
 /** W, the widest character, plus the letter spacing. */
-const MAX_CHARACTER_WIDTH_EM = 1.15;
+const MAX_CHARACTER_WIDTH_EM = 1.2;
 
 interface CodeTextProps {
   code: string;
   maxFontSize: number;
+  /** Two lines allow larger characters on a narrow screen. */
+  isTwoLines?: boolean;
 }
 
-/** A join or invite code on one line, as large as the window allows. */
-export function CodeText({ code, maxFontSize }: CodeTextProps) {
+/** A join or invite code, as large as the window allows. */
+export function CodeText({
+  code,
+  maxFontSize,
+  isTwoLines = false,
+}: CodeTextProps) {
+  const lineLength = isTwoLines ? code.length / 2 : code.length;
   const availableWidth = useWindowDimensions().width - spacing.xxl * 2;
   const fontSize = Math.min(
     maxFontSize,
-    availableWidth / (code.length * MAX_CHARACTER_WIDTH_EM),
+    availableWidth / (lineLength * MAX_CHARACTER_WIDTH_EM),
   );
   return (
     <Text
@@ -38,11 +45,13 @@ export function CodeText({ code, maxFontSize }: CodeTextProps) {
       style={{
         fontFamily: fonts.extraBold,
         fontSize,
-        lineHeight: fontSize * 1.2,
+        lineHeight: fontSize * 1.15,
         letterSpacing: fontSize * LETTER_SPACING_EM,
       }}
     >
-      {code}
+      {isTwoLines
+        ? `${code.slice(0, lineLength)}\n${code.slice(lineLength)}`
+        : code}
     </Text>
   );
 }

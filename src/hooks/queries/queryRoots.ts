@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { refreshQueries } from '../../services/queryClient';
+import { createRefreshQueue } from '../../services/refreshQueue';
 
 /** The first element of every query key. A change names the roots that it makes stale. */
 export const queryRoots = {
@@ -30,4 +31,15 @@ export function useRefreshRoots() {
     },
     [queryClient],
   );
+}
+
+/** Like `useRefreshRoots`, for events that arrive in bursts. `roots` must not change. */
+export function useRefreshQueue(...roots: QueryRoot[]) {
+  const queryClient = useQueryClient();
+  const [queueRefresh] = useState(() =>
+    createRefreshQueue(queryClient, {
+      predicate: ({ queryKey }) => roots.some(root => root === queryKey[0]),
+    }),
+  );
+  return queueRefresh;
 }

@@ -3,7 +3,7 @@ import type { Schemas } from '../../services/api';
 import { upsertById } from '../../utils/lists';
 import { useApi } from '../contexts';
 import { useServerEvent } from '../useServerEvent';
-import { queryRoots, useRefreshRoots } from './queryRoots';
+import { queryRoots, useRefreshQueue, useRefreshRoots } from './queryRoots';
 
 export type Class = Schemas['Class'];
 export type StudentClass = Schemas['StudentClass'];
@@ -105,11 +105,12 @@ export function useJoinClass() {
 
 /** Keeps class lists, rosters and their counts current. Mounted once, for both roles. */
 export function useClassSync() {
-  const refreshRoots = useRefreshRoots();
-  useServerEvent('classChanged', () =>
-    refreshRoots('classes', 'liveSessions', 'analytics'),
+  useServerEvent(
+    'classChanged',
+    useRefreshQueue('classes', 'liveSessions', 'analytics'),
   );
-  useServerEvent('enrollmentChanged', () =>
-    refreshRoots('classes', 'analytics', 'flags'),
+  useServerEvent(
+    'enrollmentChanged',
+    useRefreshQueue('classes', 'analytics', 'flags'),
   );
 }

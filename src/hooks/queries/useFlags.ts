@@ -1,14 +1,8 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api';
-import { createRefreshQueue } from '../../services/refreshQueue';
 import { useApi } from '../contexts';
 import { useServerEvent } from '../useServerEvent';
-import { queryRoots } from './queryRoots';
+import { queryRoots, useRefreshQueue } from './queryRoots';
 
 export type Flag = Schemas['Flag'];
 
@@ -18,22 +12,8 @@ export interface FlagFilter {
   isResolved: boolean;
 }
 
-const ROOTS_WITH_FLAGS: unknown[] = [
-  queryRoots.flags,
-  queryRoots.classes,
-  queryRoots.analytics,
-  queryRoots.snapshots,
-];
-
 function useRefreshFlags() {
-  const queryClient = useQueryClient();
-  return useMemo(
-    () =>
-      createRefreshQueue(queryClient, {
-        predicate: ({ queryKey }) => ROOTS_WITH_FLAGS.includes(queryKey[0]),
-      }),
-    [queryClient],
-  );
+  return useRefreshQueue('flags', 'classes', 'analytics', 'snapshots');
 }
 
 /** Shows on every screen the flags that the teacher's other devices change. Mount it once. */

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Schemas } from '../../services/api';
 import { upsertById } from '../../utils/lists';
-import { useApi } from '../contexts';
+import { useApi, useCurrentUser } from '../contexts';
 import { queryRoots, useRefreshRoots } from './queryRoots';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -81,12 +81,11 @@ export function useReplaceInviteCode(id: string) {
   );
 }
 
-/** With the signed-in teacher's own `userId`, leaves the org. */
 export function useRemoveOrgMember(id: string) {
   const api = useApi();
   const refreshRoots = useRefreshRoots();
   return useMutation({
-    async mutationFn(removal: { userId: string; replacesCode?: boolean }) {
+    async mutationFn(removal: { userId: string; replacesCode: boolean }) {
       if (removal.replacesCode) {
         await api.post('/orgs/{id}/invite-code', { path: { id } });
       }
@@ -94,6 +93,24 @@ export function useRemoveOrgMember(id: string) {
         path: { id, userId: removal.userId },
       });
     },
-    onSettled: () => refreshRoots('orgs', 'sharedAssessments', 'assessments'),
+    onSettled: () => refreshRoots('orgs', 'sharedAssessments'),
+  });
+}
+
+export function useLeaveOrg(id: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const refreshRoots = useRefreshRoots();
+  const { id: userId } = useCurrentUser();
+  return useMutation({
+    mutationFn: () =>
+      api.delete('/orgs/{id}/members/{userId}', { path: { id, userId } }),
+    onSuccess: () => {
+      // Only the list: refetching the org would show a 404 on its screen as that closes.
+      queryClient.setQueryData<Org[]>(orgListKey, orgs =>
+        orgs?.filter(org => org.id !== id),
+      );
+      refreshRoots('sharedAssessments', 'assessments');
+    },
   });
 }

@@ -1,16 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/interactions';
 import { createUserStorage } from '../../services/userStorage';
 
 async function renderAccountTab(options) {
   const app = await renderApp(options);
   await userEvent.press(await screen.findByRole('tab', { name: 'Account' }));
   return app;
-}
-
-async function pressButton(name) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await userEvent.press(buttons[buttons.length - 1]);
 }
 
 async function renderWithDraft() {

@@ -1,10 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import Users from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { CodeText } from '../../../components/CodeCard';
-import { Logo } from '../../../components/Logo';
 import { NavigationHeader } from '../../../components/NavigationHeader';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -18,14 +17,17 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { createStyles, radius, spacing, useTheme } from '../../../theme';
 
 const STEPS = ['open', 'signIn', 'enterCode'] as const;
-const MAX_CODE_FONT_SIZE = 150;
+/** The share of the window's height that the code may fill. */
+const CODE_HEIGHT_RATIO = 0.25;
 
 /** The join code for the classroom's board. It shows a count and no names. */
 export function ClassCodeScreen({ route }: ScreenProps<'ClassCode'>) {
   const { t } = useTranslation('classes');
   const { colors } = useTheme();
   const styles = useStyles();
-  const textVariant = useLayout().isWide ? 'title' : 'heading';
+  const { width, height } = useWindowDimensions();
+  const { isWide } = useLayout();
+  const textVariant = isWide ? 'title' : 'heading';
   const query = useClass(route.params.classId);
   useKeepAwake();
   return (
@@ -40,11 +42,17 @@ export function ClassCodeScreen({ route }: ScreenProps<'ClassCode'>) {
               justify="center"
               style={styles.content}
             >
-              <Logo size={64} />
               <Text variant="display" role="heading" align="center">
                 {t('board.title', { name })}
               </Text>
-              <CodeText code={joinCode} maxFontSize={MAX_CODE_FONT_SIZE} />
+              {/* As wide as the window, beyond the capped content column. */}
+              <View style={{ width }}>
+                <CodeText
+                  code={joinCode}
+                  isTwoLines={!isWide}
+                  maxFontSize={(height * CODE_HEIGHT_RATIO) / (isWide ? 1 : 2)}
+                />
+              </View>
               <Row gap="sm" aria-live="polite" style={styles.count}>
                 <Users size={22} color={colors.accent} />
                 <Text

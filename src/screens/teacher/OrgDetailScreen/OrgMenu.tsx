@@ -9,9 +9,8 @@ import { OrgNameField } from '../../../components/CreateOrgSheet/OrgNameField';
 import { FormSheet } from '../../../components/FormSheet';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { useCurrentUser } from '../../../hooks/contexts';
 import {
-  useRemoveOrgMember,
+  useLeaveOrg,
   useRenameOrg,
   useReplaceInviteCode,
   type Org,
@@ -27,15 +26,14 @@ type SheetName = 'menu' | 'rename' | 'replaceCode' | 'leave';
 export function OrgMenu({ org }: { org: Org }) {
   const { t } = useTranslation(['orgs', 'classes', 'common']);
   const navigation = useNavigation();
-  const { id: userId } = useCurrentUser();
   const { id, name } = org;
   const renameOrg = useRenameOrg(id);
   const replaceCode = useReplaceInviteCode(id);
-  const removeMember = useRemoveOrgMember(id);
+  const leaveOrg = useLeaveOrg(id);
   const { openSheet, closeSheet, getSheetProps } = useSheets<SheetName>();
 
-  async function leaveOrg() {
-    await removeMember.mutateAsync({ userId });
+  async function handleLeave() {
+    await leaveOrg.mutateAsync();
     navigation.goBack();
     showToast({ message: t('leave.done', { name }) });
   }
@@ -93,7 +91,7 @@ export function OrgMenu({ org }: { org: Org }) {
         message={describeLeaving(org)}
         confirmLabel={t('leave.action')}
         isDestructive
-        onConfirm={leaveOrg}
+        onConfirm={handleLeave}
       />
     </>
   );
