@@ -23,10 +23,9 @@ type Details = Pick<AssessmentValues, 'title' | 'format' | 'kind'>;
 interface DetailsFormProps {
   draft: Draft;
   titleRef: Ref<TextInput>;
-  isAutoFocused: boolean;
 }
 
-function DetailsFields({ draft, titleRef, isAutoFocused }: DetailsFormProps) {
+function DetailsFields({ draft, titleRef }: DetailsFormProps) {
   const { t } = useTranslation(['editor', 'common']);
   const title = useField<string>('title', { validate: validateTitle });
   const format = useField<Details['format']>('format').input;
@@ -49,7 +48,6 @@ function DetailsFields({ draft, titleRef, isAutoFocused }: DetailsFormProps) {
         value={title.input.value}
         onChangeText={title.input.onChange}
         error={getTitleError()}
-        autoFocus={isAutoFocused && !draft.values.title}
         enterKeyHint="done"
         style={styles.title}
       />

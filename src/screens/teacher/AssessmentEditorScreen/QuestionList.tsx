@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useScrollProps } from '../../../components/Screen/useScrollProps';
-import { Column } from '../../../components/Stack';
 import { useDraftStore, useServices } from '../../../hooks/contexts';
 import { useQuestionActions } from '../../../hooks/useQuestionActions';
-import type { Draft } from '../../../store/drafts';
-import { spacing } from '../../../theme';
 import type { QuestionValues } from '../../../utils/editor/values';
+import type { Sharing } from '../../../utils/sharing';
+import { ListFooter } from './ListFooter';
+import { ListHeader } from './ListHeader';
 import { QuestionCard } from './QuestionCard';
 
 /** Without it, the list's pan gesture would capture scrolling on Android. */
@@ -21,50 +21,59 @@ const DRAG_ACTIVATION_DISTANCE = 12;
 
 const getQuestionId = (question: QuestionValues) => question.id;
 
-interface QuestionListProps {
-  draft: Draft;
-  header: ReactNode;
-  footer: ReactNode;
+interface QuestionListProps extends Sharing {
+  assessmentId: string;
+  questions: QuestionValues[];
+  isPoll: boolean;
+  titleRef: Ref<TextInput>;
 }
 
-/** The editor's scrolling body, with questions that are reordered by drag or from their menu. */
-export function QuestionList({ draft, header, footer }: QuestionListProps) {
+/**
+ * The editor's scrolling body. It takes no prop that changes with the title,
+ * because rendering the draggable list renders every one of its cells.
+ */
+export const QuestionList = memo(function QuestionListView({
+  assessmentId,
+  questions,
+  isPoll,
+  shareScope,
+  shareOrgId,
+  titleRef,
+}: QuestionListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftStore = useDraftStore();
   const { haptics } = useServices();
-  const listActions = useQuestionActions(draft.id);
+  const listActions = useQuestionActions(assessmentId);
   const [menuQuestionId, setMenuQuestionId] = useState<string | null>(null);
-  const { questions, format } = draft.values;
 
   const openQuestion = useCallback(
     (questionId: string) =>
       navigation.navigate('QuestionEditor', {
-        assessmentId: draft.id,
+        assessmentId,
         questionId,
       }),
-    [navigation, draft.id],
+    [navigation, assessmentId],
   );
 
-  // Stable while the title is typed, so that no row renders for a keystroke.
   const renderQuestion = useCallback(
     ({ item, drag, isActive }: RenderItemParams<QuestionValues>) => (
       <QuestionCard
         question={item}
         number={questions.indexOf(item) + 1}
-        isPoll={format === 'poll'}
+        isPoll={isPoll}
         isDragged={isActive}
         onOpen={openQuestion}
         onOpenMenu={setMenuQuestionId}
         onDragStart={drag}
       />
     ),
-    [questions, format, openQuestion],
+    [questions, isPoll, openQuestion],
   );
 
   function handleDragEnd({ data, from, to }: DragEndParams<QuestionValues>) {
     if (from !== to) {
-      draftStore.editDraft(draft.id, { questions: data });
+      draftStore.editDraft(assessmentId, { questions: data });
     }
   }
 
@@ -82,11 +91,15 @@ export function QuestionList({ draft, header, footer }: QuestionListProps) {
         onDragBegin={() => haptics.trigger('selection')}
         onDragEnd={handleDragEnd}
         ListHeaderComponent={
-          <Column gap="md" style={styles.header}>
-            {header}
-          </Column>
+          <ListHeader assessmentId={assessmentId} titleRef={titleRef} />
         }
-        ListFooterComponent={<Column gap="md">{footer}</Column>}
+        ListFooterComponent={
+          <ListFooter
+            assessmentId={assessmentId}
+            questionCount={questions.length}
+            sharing={{ shareScope, shareOrgId }}
+          />
+        }
       />
       <MenuSheet
         isVisible={menuQuestionId !== null}
@@ -98,9 +111,6 @@ export function QuestionList({ draft, header, footer }: QuestionListProps) {
       />
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  header: { paddingBottom: spacing.md },
 });
+
+const styles = StyleSheet.create({ list: { flex: 1 } });
