@@ -1,6 +1,10 @@
 import { and, sql, type Column } from 'drizzle-orm';
 
 const STOP_WORDS = new Set(['a', 'an', 'and', 'grade', 'of', 'the', 'with']);
+const SUFFIXES = 'ing|ies|es|s|y';
+const SUFFIX_PATTERN = new RegExp(
+  `(?<=[a-z]{3})(${SUFFIXES})$|(?<=\\d)(st|nd|rd|th)$`,
+);
 
 /** The counterpart of `searchTextColumn`. */
 export function foldText(text: string) {
@@ -12,10 +16,7 @@ export function foldText(text: string) {
 
 /** `fractions` becomes `fraction`, `adding` becomes `add` and `6th` becomes `6`. */
 function removeSuffix(word: string) {
-  return word.replace(
-    /(?<=[a-z]{3})(ing|ies|es|s|y)$|(?<=\d)(st|nd|rd|th)$/,
-    '',
-  );
+  return word.replace(SUFFIX_PATTERN, '');
 }
 
 function listStems(query: string) {
@@ -35,12 +36,22 @@ function toPattern(stem: string) {
   return /^[a-z\d]/.test(stem) ? `\\m${literal}` : literal;
 }
 
-/** Whether each word of `query` starts a word of the `searchTextColumn`, in any order. */
-export function matchesWords(column: Column, query: string) {
+function matchesStems(column: Column, query: string, wordEndPattern = '') {
   const conditions = listStems(query).map(stem => {
     // The substring test rejects most rows at half the cost of the pattern.
     const [prefix] = stem.split(/['\u2019]/);
-    return sql`(strpos(${column}, ${prefix}) > 0 and ${column} ~ ${toPattern(stem)})`;
+    const pattern = toPattern(stem) + wordEndPattern;
+    return sql`(strpos(${column}, ${prefix}) > 0 and ${column} ~ ${pattern})`;
   });
   return and(...conditions) ?? sql`false`;
+}
+
+/** Whether each word of `query` starts a word of the `searchTextColumn`, in any order. */
+export function matchesWords(column: Column, query: string) {
+  return matchesStems(column, query);
+}
+
+/** Like `matchesWords`, but `ratio` matches only `ratio` and `ratios`, not `rational`. */
+export function matchesWholeWords(column: Column, query: string) {
+  return matchesStems(column, query, `(e|${SUFFIXES})?\\M`);
 }

@@ -76,6 +76,12 @@ describe('search by words', () => {
     );
   });
 
+  it('ranks a whole word above the start of a longer one', async () => {
+    const [firstCode] = await searchCodes({ query: 'ratio' });
+
+    expect(firstCode).toBe('6.RP.A.1');
+  });
+
   it('ignores accents', async () => {
     await createTarget(teacher, { code: 'ES-1', description: 'Comprensión' });
 

@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useCurrentUser } from '../../hooks/contexts';
 import {
   useStandards,
@@ -44,6 +45,8 @@ export function StandardBrowser({
     tab === 'targets'
       ? { query, framework: 'custom' }
       : { query, ...stored.value };
+  // The results need the height that the keyboard leaves.
+  const isTyping = useKeyboardState(state => state.isVisible);
   const standards = useStandards(filters);
 
   function handleTargetSaved(target: Schemas['Standard']) {
@@ -88,7 +91,7 @@ export function StandardBrowser({
 
   return (
     <Column isFlexible gap="md">
-      {isTeacher && (
+      {isTeacher && !isTyping && (
         <SegmentedControl
           options={[
             { value: 'catalog', label: t('tabs.catalog') },
@@ -99,9 +102,10 @@ export function StandardBrowser({
         />
       )}
       <SearchField label={t('search')} value={text} onChangeText={setText} />
-      {tab === 'catalog' ? (
+      {tab === 'catalog' && !isTyping && (
         <StandardFilterChips value={stored.value} onChange={stored.setValue} />
-      ) : (
+      )}
+      {tab === 'targets' && (
         <Button
           size="small"
           variant="secondary"

@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { standards } from '../../db/schema/index.ts';
-import { matchesWords } from '../../db/textSearch.ts';
+import { matchesWholeWords, matchesWords } from '../../db/textSearch.ts';
 import type { AuthenticatedUser } from '../../http/authentication.ts';
 import { isSelectableBy } from './access.ts';
 import { toCodeKey } from './codeKeys.ts';
@@ -23,7 +23,7 @@ export function matchesStandard(query: string) {
   return sql`(${hasWords} or ${hasCode})`;
 }
 
-/** Orders by exact code match, then recent use, then own targets, then the catalog's order. */
+/** Orders by exact code match, then recent use, whole words, own targets and the catalog's order. */
 export async function searchStandards(
   db: Database,
   user: AuthenticatedUser,
@@ -45,6 +45,9 @@ export async function searchStandards(
     .orderBy(
       sql`array_position(${standards.codeKeys}, ${toCodeKey(query)})`,
       sql`array_position(${sql.param(recentIds)}::uuid[], ${standards.id})`,
+      ...(query
+        ? [sql`(${matchesWholeWords(standards.searchText, query)}) desc`]
+        : []),
       sql`${standards.position} nulls first`,
       sql`lower(${standards.code})`,
       standards.id,

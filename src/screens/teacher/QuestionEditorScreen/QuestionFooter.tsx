@@ -30,12 +30,13 @@ export function QuestionFooter({
     useNavigation<ScreenProps<'QuestionEditor'>['navigation']>();
   const { isCompact } = useLayout();
   const form = useForm<QuestionValues>();
-  const { submitFailed, hasValidationErrors } = useFormState({
-    subscription: { submitFailed: true, hasValidationErrors: true },
+  const { submitFailed, errors = {} } = useFormState({
+    subscription: { submitFailed: true, errors: true },
   });
+  const [firstErrorName] = Object.keys(errors);
 
   function leaveIfValid(leave: () => void) {
-    if (hasValidationErrors) {
+    if (firstErrorName) {
       Keyboard.dismiss();
       form.submit();
     } else {
@@ -56,8 +57,10 @@ export function QuestionFooter({
     : { icon: Plus };
   return (
     <>
-      {submitFailed && hasValidationErrors && (
-        <FieldFooter error={t('fixErrors')} />
+      {submitFailed && firstErrorName && (
+        <FieldFooter
+          error={t(firstErrorName === 'tags' ? 'fixTag' : 'fixErrors')}
+        />
       )}
       <Row gap="sm" align="stretch">
         {number < limits.maxQuestionsPerAssessment && (
