@@ -114,3 +114,17 @@ test('password recovery without its data', async ({ openDevice, t }) => {
   await page.getByText(t('common:offline.heading')).waitFor();
   await capture(page, 'password-recovery-offline');
 });
+
+test('reset code from a teacher', async ({ openDevice, t }) => {
+  const teacher = await createTeacher();
+  const student = await createStudent();
+  await joinClass(student, await createClass(teacher));
+  await allowPasswordResets(student, teacher);
+  const { page } = await openDevice(teacher);
+  await page.getByRole('button', { name: /^Period 3 Math/ }).click();
+  await page.getByRole('button', { name: /^Maya Chen/ }).click();
+  await pressButton(page, t('classes:roster.resetPassword'));
+  await pressButton(page, t('account:issueCode.create'));
+  await page.getByText(t('auth:reset.code'), { exact: true }).waitFor();
+  await capture(page, 'teacher-reset-code');
+});
