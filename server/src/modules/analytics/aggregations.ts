@@ -57,7 +57,10 @@ export const standardMastery = selectRows<Mastery>(sql`
   from (
     select standard_id as "standardId", ${masteryColumns}
     from ${pooledQuestions}
-    join session_question_standards using (question_id)
+    -- A plain join could be planned as a scan of every class's tags.
+    cross join unnest(array(
+      select standard_id from session_question_standards where question_id = pooled_question.question_id
+    )) standard_id
     group by standard_id
   ) mastery
   join standards standard on standard.id = mastery."standardId"
@@ -79,6 +82,7 @@ export const studentMastery = selectRows<
   where counts_toward_mastery
   group by student_id`);
 
+/** Requires a scope with `needsStandardIds`. */
 export const studentStandardMastery = selectRows<
   MasteryTotals & { studentId: string; standardId: string }
 >(sql`
@@ -131,17 +135,16 @@ export const sessionAverages = selectRows<SessionAverage>(sql`
   from (${participantScores}) score
   group by "sessionId"`);
 
-/** The mean of each student's scores in each class's ended sessions. */
-export const studentAverages = selectRows<{
-  classId: string;
-  studentId: string;
+/** The mean of the scores in each class's ended sessions. Those of live sessions have a null `classId`. */
+export const classAverages = selectRows<{
+  classId: string | null;
   averagePct: number | null;
 }>(sql`
-  select class_id as "classId", "studentId", avg("scorePct") as "averagePct"
+  select
+    (select class_id from sessions where id = "sessionId" and state = 'ended') as "classId",
+    avg("scorePct") as "averagePct"
   from (${participantScores}) score
-  join sessions on sessions.id = "sessionId"
-  where sessions.state = 'ended'
-  group by class_id, "studentId"`);
+  group by "classId"`);
 
 /** The scored questions that earned a participant 0 because they did not answer. */
 export const unansweredResults = selectRows<{

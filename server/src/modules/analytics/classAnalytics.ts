@@ -46,7 +46,12 @@ export async function getClassAnalytics(
   filter: SessionFilter,
 ) {
   const { name } = await getOwnedClass(db, teacherId, classId);
-  const scope: ResultScope = { ...filter, viewer: 'teacher', classId };
+  const scope: ResultScope = {
+    ...filter,
+    viewer: 'teacher',
+    classId,
+    needsStandardIds: true,
+  };
   const endedSessions = await listEndedSessions(db, matchSessions(scope));
   const figures = await aggregateResults(db, scope, {
     sessionAverages,

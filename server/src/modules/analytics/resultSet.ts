@@ -6,6 +6,8 @@ import type { SessionFilter } from './inputSchemas.ts';
 interface ScopeFilter extends SessionFilter {
   sessionIds?: string[];
   standardId?: string;
+  /** Fills `results.standard_ids`, at the cost of one index lookup per question. */
+  needsStandardIds?: boolean;
 }
 
 /** A teacher sees one class's enrolled students; a student sees only their own history. */
@@ -41,6 +43,8 @@ export function matchSessions(scope: ResultScope) {
   );
 }
 
+const selectLaunchTime = sql`select min(opened_at) from question_runs where question_id = question.id`;
+
 /** The students with at least one response in the current `sessions` row. */
 function selectParticipants({ viewer, studentId }: ResultScope) {
   return sql`
@@ -63,25 +67,17 @@ function selectParticipants({ viewer, studentId }: ResultScope) {
 }
 
 /** The launched, scored questions of the current `sessions` row that are not excluded. */
-function selectScoredQuestions({ standardId }: ResultScope) {
+function selectScoredQuestions({ standardId, needsStandardIds }: ResultScope) {
   const standardIds = sql`array(
     select standard_id from session_question_standards where question_id = question.id
   )`;
   return sql`
-    select
-      question.id,
-      question.points,
-      first_run.opened_at,
-      question.closed_at,
-      ${standardIds} as standard_ids
+    select id, points, closed_at, ${needsStandardIds ? standardIds : sql`null`} as standard_ids
     from session_questions question
-    join question_runs first_run
-      on first_run.session_id = sessions.id
-      and first_run.question_id = question.id
-      and first_run.run_number = 1
-    where question.session_id = sessions.id
-      and question.is_scored
-      and not question.is_excluded
+    where session_id = sessions.id
+      and is_scored
+      and not is_excluded
+      and (closed_at is not null or (${selectLaunchTime}) is not null)
       and ${standardId ? sql`${standardId} = any(${standardIds})` : sql`true`}`;
 }
 
@@ -97,7 +93,7 @@ function selectResults(scope: ResultScope) {
   const isAnswered = sql`question.id = any(participant.answered_ids)`;
   const wasEnrolled = sql`(
     coalesce(question.closed_at, 'infinity') >= participant.joined_at
-    and question.opened_at <= coalesce(participant.removed_at, 'infinity')
+    and (participant.removed_at is null or (${selectLaunchTime}) <= participant.removed_at)
   )`;
   return sql`
     select sessions.id as session_id, result.*

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.ts';
-import { sessionScores, studentAverages } from './aggregations.ts';
+import { classAverages, sessionScores } from './aggregations.ts';
 import { aggregateResults } from './resultSet.ts';
 
 /** The score in an ended session, or null without a response or a scored question. */
@@ -21,9 +21,9 @@ export async function getStudentClassAverages(db: Database, studentId: string) {
   const figures = await aggregateResults(
     db,
     { viewer: 'student', studentId },
-    { studentAverages },
+    { classAverages },
   );
   return new Map(
-    figures.studentAverages.map(row => [row.classId, row.averagePct]),
+    figures.classAverages.map(row => [row.classId, row.averagePct]),
   );
 }

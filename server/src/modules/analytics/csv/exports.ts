@@ -1,7 +1,7 @@
 import type { AppContext } from '../../../context.ts';
 import { getOwnedClass } from '../../classes/access.ts';
 import { naturalCollator } from '../../classes/queries.ts';
-import { sessionScores, studentAverages } from '../aggregations.ts';
+import { sessionScores } from '../aggregations.ts';
 import { getClassAnalytics } from '../classAnalytics.ts';
 import type { CsvQuery, SessionFilter } from '../inputSchemas.ts';
 import { indexBy, listEndedSessions, listRoster } from '../queries.ts';
@@ -14,6 +14,12 @@ import type { QuestionResult, SessionResults } from '../schemas.ts';
 import { getSessionResults } from '../sessionResults.ts';
 import { createCsvFile, createDateFormatter, type Cell } from './csvFile.ts';
 import { csvLabels, type CsvLabels } from './labels.ts';
+
+function getMean(percents: (number | null)[]) {
+  const values = percents.filter(percent => percent !== null);
+  const total = values.reduce((sum, value) => sum + value, 0);
+  return values.length > 0 ? total / values.length : null;
+}
 
 /** The student's answer and its points. */
 function getAnswerCells(
@@ -80,16 +86,11 @@ export async function exportGradebook(
   const endedSessions = await listEndedSessions(db, matchSessions(scope));
   const figures = await aggregateResults(db, scope, {
     sessionScores,
-    studentAverages,
   });
   const scores = figures.sessionScores.filter(row => row.scorePct !== null);
   const scoreByKey = indexBy(
     scores,
     score => `${score.sessionId} ${score.studentId}`,
-  );
-  const averageByStudent = indexBy(
-    figures.studentAverages,
-    average => average.studentId,
   );
   const scoredIds = new Set(scores.map(score => score.sessionId));
   const sessions = endedSessions.filter(session => scoredIds.has(session.id));
@@ -100,15 +101,13 @@ export async function exportGradebook(
       ({ startedAt, title }) => `${formatDate(startedAt)} ${title}`,
     ),
   ];
-  const rows = (await listRoster(db, classId)).map(
-    ({ studentId, displayName }) => [
-      displayName,
-      averageByStudent.get(studentId)?.averagePct ?? null,
-      ...sessions.map(
-        ({ id }) => scoreByKey.get(`${id} ${studentId}`)?.scorePct ?? null,
-      ),
-    ],
-  );
+  const roster = await listRoster(db, classId);
+  const rows = roster.map(({ studentId, displayName }) => {
+    const percents = sessions.map(
+      ({ id }) => scoreByKey.get(`${id} ${studentId}`)?.scorePct ?? null,
+    );
+    return [displayName, getMean(percents), ...percents];
+  });
   return createCsvFile(`${name} ${labels.gradebook}`, [header, ...rows]);
 }
 
