@@ -78,4 +78,4 @@ export function TrendCard({
   );
 }
 
-const styles = StyleSheet.create({ headline: { flexShrink: 1 } });
+const styles = StyleSheet.create({ headline: { flexGrow: 1, flexBasis: 170 } });

@@ -54,7 +54,7 @@ export function HeatMapHeader({ page, onSelectStandard }: HeatMapHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.xs },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   title: { flex: 1, paddingBottom: 10 },
   code: { paddingLeft: spacing.xs, paddingBottom: spacing.xs },
 });
