@@ -56,6 +56,22 @@ test('submits a mixed number from a hardware keyboard', async ({
   expect(await listStoredAnswers(questionRun)).toEqual(['6 3/14']);
 });
 
+test('hides the keypad to show a long prompt, and keeps the typed number', async ({
+  openDevice,
+}) => {
+  const prompt = `${numericQuestion.prompt} `.repeat(12);
+  const { page } = await openFirstQuestion(openDevice, [
+    { ...numericQuestion, prompt },
+  ]);
+  await pressButton(page, '3');
+
+  await pressButton(page, 'Read more');
+  await expect(page.getByRole('button', { name: 'Minus' })).toBeHidden();
+  await pressButton(page, 'Type your answer');
+
+  await expect(getAnswerField(page)).toHaveValue('3');
+});
+
 test('keeps the earlier answer when a number is refused', async ({
   openDevice,
 }) => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { limits } from '../../services/api';
-import { fonts } from '../../theme';
+import { fonts, sizes } from '../../theme';
 import {
   getAnswerOptions,
   isTypedAnswer,
@@ -38,6 +39,7 @@ export function AnswerInput({
   isDisabled = false,
 }: AnswerInputProps) {
   const { t } = useTranslation('answer');
+  const { isShort } = useLayout();
 
   if (!isTypedAnswer(question)) {
     return (
@@ -77,7 +79,11 @@ export function AnswerInput({
         selection={{ start: value.length, end: value.length }}
         submitBehavior="submit"
         maxFontSizeMultiplier={1.3}
-        style={[styles.number, value.length > 14 && styles.longNumber]}
+        style={[
+          styles.number,
+          isShort && styles.shortField,
+          value.length > 14 && styles.longNumber,
+        ]}
       />
     );
   }
@@ -102,6 +108,11 @@ const styles = StyleSheet.create({
     fontFamily: fonts.bold,
     fontSize: 30,
     textAlign: 'center',
+  },
+  shortField: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: 0,
+    fontSize: 24,
   },
   longNumber: { fontSize: 17 },
   text: { maxHeight: 132, fontSize: 17 },

@@ -3,8 +3,9 @@ import Delete from 'lucide-react-native/icons/delete';
 import Minus from 'lucide-react-native/icons/minus';
 import Space from 'lucide-react-native/icons/space';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useServices } from '../../hooks/contexts';
+import { useLayout } from '../../hooks/useLayout';
 import { createStyles, radius, sizes, useTheme } from '../../theme';
 import { Row } from '../Stack';
 import { Text } from '../Text';
@@ -12,7 +13,6 @@ import { Touchable } from '../Touchable';
 import { applyKey, KEY_ROWS, type Key } from './keys';
 
 const KEY_PADDING = 3;
-const TALL_WINDOW_HEIGHT = 750;
 
 const KEY_ICONS: Partial<Record<Key, LucideIcon>> = {
   backspace: Delete,
@@ -36,7 +36,7 @@ export function NumericKeypad({
   const { haptics } = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
-  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const { isShort } = useLayout();
   const spokenLabels: Partial<Record<Key, string>> = {
     backspace: t('keypad.backspace'),
     '/': t('keypad.slash'),
@@ -58,7 +58,7 @@ export function NumericKeypad({
         }}
         style={[
           styles.target,
-          isTall && styles.tallTarget,
+          !isShort && styles.tallTarget,
           key === '0' && styles.wideTarget,
         ]}
       >

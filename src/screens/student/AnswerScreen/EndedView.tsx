@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { LargeHeader } from '../../../components/LargeHeader';
 import { SessionRecap } from '../../../components/SessionRecap';
 import { StudentLiveBanner } from '../../../components/StudentLiveBanner';
+import { Text } from '../../../components/Text';
 import { useLiveSessions } from '../../../hooks/queries/useLiveSessions';
 import type { StudentSnapshot } from '../../../utils/studentSnapshot';
 import { AnswerFrame } from './AnswerFrame';
@@ -32,7 +32,9 @@ export function EndedView({ snapshot, onRefresh }: EndedViewProps) {
           }
         />
       )}
-      <LargeHeader title={t('ended')} />
+      <Text variant="display" role="heading">
+        {t('ended')}
+      </Text>
     </>
   );
   return (

@@ -1,32 +1,27 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useRef, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 
-/** The share of the visible height that one tap scrolls by. */
-const PAGE_RATIO = 0.6;
+interface PromptScrollProps extends PropsWithChildren {
+  onReadMore: () => void;
+}
 
-/** Takes only the height that it needs, and says so when the keypad hides the rest of the prompt. */
-export function PromptScroll({ children }: PropsWithChildren) {
+/** Takes only the height that it needs, and offers "Read more" when the keypad leaves it less. */
+export function PromptScroll({ onReadMore, children }: PromptScrollProps) {
   const { t } = useTranslation('answer');
   const { gutter } = useLayout();
-  const scrollRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [offset, setOffset] = useState(0);
   const hiddenHeight = contentHeight - viewportHeight - offset;
 
-  function scrollDown() {
-    scrollRef.current?.scrollTo({ y: offset + viewportHeight * PAGE_RATIO });
-  }
-
   return (
     <View style={styles.container}>
       <ScrollView
-        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
@@ -43,7 +38,7 @@ export function PromptScroll({ children }: PropsWithChildren) {
             isSelected
             label={t('readMore')}
             trailingIcon={ChevronDown}
-            onPress={scrollDown}
+            onPress={onReadMore}
           />
         </View>
       )}

@@ -14,6 +14,7 @@ interface QuestionBodyProps extends PropsWithChildren {
   question: StudentQuestion;
   form: AnswerForm;
   hasInput: boolean;
+  onReadMore: () => void;
 }
 
 /** The children, followed by the input. */
@@ -21,6 +22,7 @@ export function QuestionBody({
   question,
   form,
   hasInput,
+  onReadMore,
   children,
 }: QuestionBodyProps) {
   const { t } = useTranslation('answer');
@@ -47,7 +49,7 @@ export function QuestionBody({
   // The keypad's field stays in view, however long the prompt is.
   return (
     <>
-      <PromptScroll>{children}</PromptScroll>
+      <PromptScroll onReadMore={onReadMore}>{children}</PromptScroll>
       <View style={[styles.field, { paddingHorizontal: gutter }]}>{input}</View>
     </>
   );

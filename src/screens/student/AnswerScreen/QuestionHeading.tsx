@@ -6,6 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../hooks/useLayout';
 import { formatAnswer } from '../../../utils/answers';
 import {
   isGraded,
@@ -29,7 +30,9 @@ export function QuestionHeading({
   const { questionRun, previousAnswer, points } = question;
   const isAnswerable = isOpen(question);
   const prompt = question.prompt || (isAnswerable ? t('spokenPrompt') : '');
-  const isLarge = isAnswerable && prompt.length <= LARGE_PROMPT_MAX_LENGTH;
+  const { isShort } = useLayout();
+  const isLarge =
+    isAnswerable && !isShort && prompt.length <= LARGE_PROMPT_MAX_LENGTH;
 
   useEffect(() => {
     if (isAnswerable) {
@@ -38,7 +41,7 @@ export function QuestionHeading({
   }, [isAnswerable, prompt, questionRun.id]);
 
   return (
-    <Column gap="md">
+    <Column gap={isShort ? 'sm' : 'md'}>
       <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="label" isSecondary>
           {t('position', {

@@ -11,6 +11,7 @@ import { OutcomeIcon } from '../../../components/QuestionReview/OutcomeIcon';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../hooks/contexts';
+import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 import {
   getOutcome,
@@ -37,6 +38,7 @@ export function QuestionResult({
   unsentAnswer,
 }: QuestionResultProps) {
   const { haptics } = useServices();
+  const { isShort } = useLayout();
   const title = useResultTitle(question);
   const outcome = getOutcome(question);
   const explanation = question.feedback?.explanation;
@@ -51,11 +53,15 @@ export function QuestionResult({
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card style={!isShort && styles.card}>
         <Column align="center">
-          <OutcomeIcon outcome={outcome} size={96} />
+          <OutcomeIcon outcome={outcome} size={isShort ? 56 : 96} />
         </Column>
-        <Text variant="display" role="heading" align="center">
+        <Text
+          variant={isShort ? 'title' : 'display'}
+          role="heading"
+          align="center"
+        >
           {title}
         </Text>
         <AnswerLines

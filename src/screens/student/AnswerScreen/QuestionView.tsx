@@ -1,5 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactNode } from 'react';
+import Calculator from 'lucide-react-native/icons/calculator';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import {
@@ -52,6 +53,7 @@ export function QuestionView({
     onChangeDraft,
     isDisabled: inputGuard !== 'none',
   });
+  const [isKeypadHidden, setIsKeypadHidden] = useState(false);
   const needsConfirmation = form.isEditing && inputGuard === 'confirmation';
   const listProps = { questions, drafts, onSelect };
   const hasFreeMovement =
@@ -64,6 +66,15 @@ export function QuestionView({
           label={t('startQuestion', { number: question.position + 1 })}
           trailingIcon={ArrowRight}
           onPress={() => onSelect(question)}
+        />
+      );
+    }
+    if (form.isEditing && isKeypadHidden) {
+      return (
+        <Button
+          label={t('input.textPlaceholder')}
+          icon={Calculator}
+          onPress={() => setIsKeypadHidden(false)}
         />
       );
     }
@@ -92,7 +103,8 @@ export function QuestionView({
       <QuestionBody
         question={question}
         form={form}
-        hasInput={form.isEditing && !needsConfirmation}
+        hasInput={form.isEditing && !needsConfirmation && !isKeypadHidden}
+        onReadMore={() => setIsKeypadHidden(true)}
       >
         {!hasFreeMovement && <LaunchProgress snapshot={snapshot} />}
         {previousResult}
