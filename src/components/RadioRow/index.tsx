@@ -1,6 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTheme } from '../../theme';
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { createStyles, radius, useTheme } from '../../theme';
 import { ListRow, type ListRowProps } from '../ListRow';
 
 interface RadioRowProps extends Omit<
@@ -17,22 +17,32 @@ export function RadioRow({
   ...rowProps
 }: RadioRowProps) {
   const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <ListRow
       {...rowProps}
       role={role}
       aria-checked={isSelected}
       trailing={
-        isSelected ? (
-          <CircleCheck
-            size={26}
-            color={colors.onPrimary}
-            fill={colors.primary}
-          />
-        ) : (
-          <Circle size={26} strokeWidth={1.25} color={colors.textSecondary} />
-        )
+        <View style={[styles.indicator, isSelected && styles.selected]}>
+          {isSelected && (
+            <Check size={15} strokeWidth={3} color={colors.onPrimary} />
+          )}
+        </View>
       }
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  indicator: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: colors.textSecondary,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));
