@@ -12,9 +12,9 @@ import { Row } from '../Stack';
 import { Text } from '../Text';
 
 const MAX_CARD_FONT_SIZE = 44;
-const LETTER_SPACING_EM = 0.1;
+const LETTER_SPACING_EM = 0.14;
 /** W, the widest character, plus the letter spacing. */
-const MAX_CHARACTER_WIDTH_EM = 1.2;
+const MAX_CHARACTER_WIDTH_EM = 1.23;
 
 interface CodeTextProps {
   code: string;

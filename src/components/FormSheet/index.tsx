@@ -1,11 +1,9 @@
 import type { Config } from 'final-form';
-import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState, type ReactNode } from 'react';
 import { Form, type FormRenderProps } from 'react-final-form';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { Sheet, type SheetProps } from '../Sheet';
 import { SubmitButton } from '../SubmitButton';
+import { DiscardPrompt } from './DiscardPrompt';
 
 interface FormSheetProps<Values>
   extends
@@ -24,50 +22,51 @@ function useOpenCount(isVisible: boolean) {
   return state.openCount;
 }
 
+// The prompt is part of this sheet, because react-final-form resets a field that remounts.
+function GuardedSheet({
+  isDirty,
+  submitLabel,
+  onClose,
+  ...sheetProps
+}: SheetProps & { isDirty: boolean; submitLabel: string }) {
+  const [isPrompting, setIsPrompting] = useState(false);
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={isDirty ? () => setIsPrompting(true) : onClose}
+      footer={
+        isPrompting ? (
+          <DiscardPrompt
+            onDiscard={onClose}
+            onCancel={() => setIsPrompting(false)}
+          />
+        ) : (
+          <SubmitButton label={submitLabel} />
+        )
+      }
+    />
+  );
+}
+
 /** A sheet with a form that starts fresh each time, and asks before it discards typed text. */
 export function FormSheet<Values>({
-  isVisible,
-  onClose,
-  title,
-  submitLabel,
+  initialValues = {},
+  onSubmit,
   children,
-  ...formProps
+  ...sheetProps
 }: FormSheetProps<Values>) {
-  const { t } = useTranslation();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const openCount = useOpenCount(isVisible);
-
-  function handleDiscard() {
-    setIsConfirmingDiscard(false);
-    onClose();
-  }
-
+  const openCount = useOpenCount(sheetProps.isVisible);
   return (
-    <Form<Values> key={openCount} keepDirtyOnReinitialize {...formProps}>
+    <Form<Values>
+      key={openCount}
+      keepDirtyOnReinitialize
+      initialValues={initialValues}
+      onSubmit={onSubmit}
+    >
       {renderProps => (
-        <>
-          <Sheet
-            isVisible={isVisible && !isConfirmingDiscard}
-            onClose={
-              renderProps.dirty ? () => setIsConfirmingDiscard(true) : onClose
-            }
-            title={title}
-            footer={<SubmitButton label={submitLabel} />}
-          >
-            {children(renderProps)}
-          </Sheet>
-          <ConfirmSheet
-            isVisible={isVisible && isConfirmingDiscard}
-            onClose={() => setIsConfirmingDiscard(false)}
-            icon={PencilOff}
-            title={t('discard.title')}
-            message={t('discard.message')}
-            confirmLabel={t('discard.confirm')}
-            cancelLabel={t('discard.cancel')}
-            isDestructive
-            onConfirm={handleDiscard}
-          />
-        </>
+        <GuardedSheet {...sheetProps} isDirty={Boolean(renderProps.dirty)}>
+          {children(renderProps)}
+        </GuardedSheet>
       )}
     </Form>
   );

@@ -88,3 +88,15 @@ it('offers no session in an archived class', async () => {
 
   expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();
 });
+
+it('keeps an edited name when the teacher declines to discard it', async () => {
+  await renderClassEditor();
+  await pressButton('Edit class');
+  await pressButton('Name, period and subject');
+  await userEvent.paste(await screen.findByLabelText('Class name'), 'Algebra');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Class name')).toHaveDisplayValue('Algebra');
+});
