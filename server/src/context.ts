@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import { createDatabase, type Database } from './db/database.ts';
+import { createFindToken, type FindToken } from './http/findToken.ts';
 import { createRateLimiters, type RateLimiters } from './http/rateLimiters.ts';
 import {
   createAnswerStatements,
@@ -24,6 +25,7 @@ interface Dependencies {
 /** The first parameter of every service function. */
 export interface AppContext extends Dependencies {
   db: Database;
+  findToken: FindToken;
   rateLimiters: RateLimiters;
   answerStatements: AnswerStatements;
   studentSnapshotQuery: StudentSnapshotQuery;
@@ -36,6 +38,7 @@ export function createContext(dependencies: Dependencies): AppContext {
     ...dependencies,
     db,
     studentSnapshotQuery: prepareStudentSnapshotQuery(db),
+    findToken: createFindToken(pool),
     rateLimiters: createRateLimiters(pool),
     answerStatements: createAnswerStatements(pool, clock),
   };

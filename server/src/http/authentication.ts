@@ -48,28 +48,21 @@ export function requireRole(actualRole: Role, expectedRole: Role) {
 }
 
 export async function authenticateToken(
-  { db, pool, clock }: AppContext,
+  { db, findToken, clock }: AppContext,
   token: string,
 ): Promise<AuthenticatedUser> {
   const now = clock.now();
-  const { rows } = await pool.query<AuthenticatedUser & { expiresAt: Date }>({
-    name: 'authenticate_token',
-    text: `
-      select users.id, users.role, tokens.id as "tokenId", tokens.expires_at as "expiresAt"
-      from tokens join users on users.id = tokens.user_id
-      where tokens.token_hash = $1 and tokens.expires_at > $2`,
-    values: [hashSecret(token), now],
-  });
-  if (!rows[0]) {
+  const storedToken = await findToken(hashSecret(token));
+  if (!storedToken || storedToken.expiresAt <= now) {
     throw createInvalidTokenError();
   }
-  const { expiresAt, ...user } = rows[0];
+  const { expiresAt, userId, role, tokenId } = storedToken;
   const renewedExpiry = getTokenExpiry(now);
   if (renewedExpiry > addMilliseconds(expiresAt, TOKEN_RENEWAL_INTERVAL_MS)) {
     await db
       .update(tokens)
       .set({ expiresAt: renewedExpiry })
-      .where(eq(tokens.id, user.tokenId));
+      .where(eq(tokens.id, tokenId));
   }
-  return user;
+  return { id: userId, role, tokenId };
 }

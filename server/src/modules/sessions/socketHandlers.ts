@@ -7,6 +7,7 @@ import {
   type SocketServer,
   type UserSocket,
 } from '../../realtime/socketServer.ts';
+import { createMembershipCheck, type MembershipCheck } from './membership.ts';
 import { createPresenceScheduler } from './presence.ts';
 
 // A process that crashes reports no disconnects, so presence is also refreshed.
@@ -14,28 +15,11 @@ const PRESENCE_REFRESH_INTERVAL_MS = 15_000;
 
 const sessionMessageSchema = z.object({ sessionId: idSchema });
 
-async function isSessionMember(
-  { pool }: AppContext,
-  userId: string,
-  sessionId: string,
-) {
-  const { rowCount } = await pool.query({
-    name: 'find_session_member',
-    text: `
-      select from sessions join classes on classes.id = sessions.class_id
-      where sessions.id = $1 and (classes.teacher_id = $2 or sessions.state <> 'draft' and exists (
-        select from enrollments
-        where class_id = classes.id and student_id = $2 and removed_at is null
-      ))`,
-    values: [sessionId, userId],
-  });
-  return rowCount === 1;
-}
-
 function handleConnection(
   context: AppContext,
   socket: UserSocket,
   schedulePresence: (sessionId: string) => void,
+  isSessionMember: MembershipCheck,
 ) {
   const { user } = socket.data;
   const joinedSessionIds = new Set<string>();
@@ -51,7 +35,7 @@ function handleConnection(
   }
 
   async function joinSession(sessionId: string) {
-    if (!(await isSessionMember(context, user.id, sessionId))) {
+    if (!(await isSessionMember({ userId: user.id, sessionId }))) {
       return false;
     }
     joinedSessionIds.add(sessionId);
@@ -61,7 +45,7 @@ function handleConnection(
       return true;
     }
     // A removal between the first check and the join could not evict this socket.
-    if (!(await isSessionMember(context, user.id, sessionId))) {
+    if (!(await isSessionMember({ userId: user.id, sessionId }))) {
       await leaveSession(sessionId);
       return false;
     }
@@ -107,7 +91,8 @@ function handleConnection(
 
 export function handleSessionSockets(context: AppContext, io: SocketServer) {
   const schedulePresence = createPresenceScheduler(context);
+  const isSessionMember = createMembershipCheck(context.pool);
   io.on('connection', socket =>
-    handleConnection(context, socket, schedulePresence),
+    handleConnection(context, socket, schedulePresence, isSessionMember),
   );
 }
