@@ -179,8 +179,7 @@ test('an assessment cannot be deleted while its session is live', async ({
     .getByRole('dialog')
     .getByRole('button', { name: t('startSession'), exact: true })
     .click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await editor.pressButton('back');
+  await editor.pressButton('live:minimize');
 
   await editor.pressButton('editor:menu');
   await editor.pressButton('delete');

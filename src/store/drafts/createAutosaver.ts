@@ -48,6 +48,17 @@ export function createAutosaver(
     }
   }
 
+  /** Skips a draft that was discarded and opened again meanwhile, whose revisions restarted. */
+  function recordOutcome(
+    id: string,
+    save: Draft['pendingSave'],
+    changes: Partial<Draft>,
+  ) {
+    if (table.getDraft(id)?.pendingSave === save) {
+      table.updateDraft(id, changes);
+    }
+  }
+
   async function sendNextSave(id: string): Promise<void> {
     const draft = table.getDraft(id);
     const save = draft && table.isOpen() ? getNextSave(draft) : null;
@@ -61,7 +72,7 @@ export function createAutosaver(
         draft,
         save.request,
       );
-      table.updateDraft(id, {
+      recordOutcome(id, save, {
         pendingSave: null,
         saveError: undefined,
         ...(isConflict
@@ -74,7 +85,7 @@ export function createAutosaver(
       onSaved(assessment);
     } catch (saveError) {
       const isRefusal = saveError instanceof ApiError && saveError.isRefusal;
-      table.updateDraft(id, {
+      recordOutcome(id, save, {
         saveError,
         pendingSave: isRefusal ? null : save,
       });

@@ -82,6 +82,21 @@ describe('autosave', () => {
     ]);
   });
 
+  it('does not count a discarded save as saving a later edit', async () => {
+    const { api, store, listPutBodies } = await startStore();
+    const releaseRequest = holdRequest(api.put);
+    store.editDraft(id, { title: 'Discarded' });
+    await runTimers();
+    store.discardEdits(id);
+    store.loadAssessment(assessment);
+
+    store.editDraft(id, { title: 'Later' });
+    releaseRequest();
+    await runTimers();
+
+    expect(listPutBodies().at(-1)).toMatchObject({ title: 'Later' });
+  });
+
   it('does not send an incomplete assessment', async () => {
     const { api, store } = await startStore();
 

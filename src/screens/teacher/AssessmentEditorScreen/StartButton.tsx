@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { StartSessionSheet } from '../../../components/StartSessionSheet';
 import { useDraftStore } from '../../../hooks/contexts';
+import { useRefreshRoots } from '../../../hooks/queries/queryRoots';
 import { useIsOnline } from '../../../store/connectionStore';
 import { hasUnsavedEdits, type Draft } from '../../../store/drafts';
 import { showToast } from '../../../store/toastStore';
@@ -27,6 +28,7 @@ export function StartButton({
   const { t } = useTranslation(['common', 'errors']);
   const navigation = useNavigation();
   const draftStore = useDraftStore();
+  const refreshRoots = useRefreshRoots();
   const isOnline = useIsOnline();
   const [isSaving, setIsSaving] = useState(false);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -36,6 +38,8 @@ export function StartButton({
     setIsSaving(true);
     await draftStore.saveDraft(id);
     setIsSaving(false);
+    // A version from another device is what would start, so the editor must show it.
+    refreshRoots('assessments');
     const saved = draftStore.getDraft(id);
     setIsSheetVisible(
       saved !== undefined && !hasUnsavedEdits(saved) && navigation.isFocused(),
