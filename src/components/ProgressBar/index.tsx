@@ -11,13 +11,20 @@ interface Segment {
   color: string;
 }
 
+/** Slides in from the left: animating the width would lay out the screen on every frame. */
 function SegmentFill({ percent, color }: Segment) {
-  const widthStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%` as const, { duration: durationsMs.fast }),
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateX: withTiming(`${percent - 100}%` as const, {
+          duration: durationsMs.fast,
+        }),
+      },
+    ],
   }));
   return (
     <Animated.View
-      style={[styles.fill, { backgroundColor: color }, widthStyle]}
+      style={[styles.fill, { backgroundColor: color }, positionStyle]}
     />
   );
 }
@@ -25,21 +32,20 @@ function SegmentFill({ percent, color }: Segment) {
 /** Decorative: the figure that it draws must also stand beside it as text. */
 export function ProgressBar({ segments }: { segments: Segment[] }) {
   const { colors } = useTheme();
+  // Each fill reaches to the end of its segment, and the earlier ones cover its start.
+  let endPercent = 0;
+  const fills = segments.map(({ percent, color }, index) => {
+    endPercent += percent;
+    return <SegmentFill key={index} percent={endPercent} color={color} />;
+  });
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.muted }]}>
-      {segments.map((segment, index) => (
-        <SegmentFill key={index} {...segment} />
-      ))}
+      {fills.reverse()}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    height: 8,
-    flexDirection: 'row',
-    borderRadius: radius.pill,
-    overflow: 'hidden',
-  },
-  fill: { borderRadius: radius.pill },
+  track: { height: 8, borderRadius: radius.pill, overflow: 'hidden' },
+  fill: { position: 'absolute', inset: 0, borderRadius: radius.pill },
 });
