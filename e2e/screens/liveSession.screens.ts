@@ -25,9 +25,11 @@ const TEXT_ANSWERS = [
   ...['a unit rate', 'unit rate', 'proportion', 'unit rate', 'ratio'],
 ];
 
-/** A tablet shows the grid without a tab. */
+/** A tablet shows the grid without a tab, and a narrow phone shows four tabs as chips. */
 async function selectTab(page: Page, name: string) {
-  const tab = page.getByRole('tab', { name, exact: true });
+  const tab = page
+    .getByRole('tab', { name, exact: true })
+    .or(page.getByRole('radio', { name, exact: true }));
   if ((await tab.count()) > 0) {
     await tab.click();
   }

@@ -3,20 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useRunTiles } from '../../../hooks/queries/useTeacherSnapshot';
+import { useLayout } from '../../../hooks/useLayout';
 import { formatPercent } from '../../../i18n/format';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { countTiles, getPercent } from '../../../utils/liveSession/tiles';
 import { QuestionSheet } from './sheets/QuestionSheet';
 import type { QuestionView } from './types';
+import { useIsNarrow } from './useIsNarrow';
 import { countConnected, usePresenceText } from './usePresenceText';
 
 function Figure({ value, caption }: { value: string; caption: string }) {
   return (
-    <Text variant="display" style={styles.figure}>
+    <Text
+      variant="display"
+      numberOfLines={1}
+      style={useIsNarrow() ? styles.narrowFigure : styles.figure}
+    >
       {value}
       <Text variant="caption" isSecondary style={styles.caption}>
         {' '}
@@ -31,10 +37,12 @@ function RunTotals({ outline, question, run }: QuestionView) {
   const { colors } = useTheme();
   const counts = countTiles(useRunTiles(outline.session.id, run?.id));
   const { enrolledCount, answeredCount, correctCount } = counts;
+  // Never wrapping: the grid would move when a figure gains a digit.
+  const Layout = useLayout().isCompact ? Column : Row;
   const getShare = (count: number) => getPercent(count, enrolledCount) ?? 0;
   return (
     <>
-      <Row isWrapping style={styles.figures}>
+      <Layout style={styles.figures}>
         {question.isScored && (
           <Figure
             value={formatPercent(getPercent(correctCount, answeredCount))}
@@ -47,7 +55,7 @@ function RunTotals({ outline, question, run }: QuestionView) {
           value={formatPercent(getPercent(answeredCount, enrolledCount))}
           caption={t('totals.answered', { answeredCount, enrolledCount })}
         />
-      </Row>
+      </Layout>
       <ProgressBar
         segments={[
           { percent: getShare(correctCount), color: colors.correct.fill },
@@ -110,6 +118,7 @@ const styles = StyleSheet.create({
   // Two lines for every prompt, so that the tiles stay put from question to question.
   prompt: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   figures: { columnGap: spacing.md },
-  figure: { fontSize: 27 },
+  figure: { flexShrink: 1, fontSize: 27 },
+  narrowFigure: { flexShrink: 1, fontSize: 21, lineHeight: 28 },
   caption: { letterSpacing: 0 },
 });

@@ -60,8 +60,8 @@ export function TileFace({
   const isLongName = firstName.length + suffix.length > LONG_NAME_LENGTH;
   const nameStyle = [
     styles.text,
-    isLongName && styles.longName,
-    isLarge && styles.largeName,
+    isLongName && !isLarge && styles.longName,
+    !isLongName && isLarge && styles.largeName,
   ];
   return (
     <View style={[styles.face, isLarge && styles.largeFace]}>
@@ -154,7 +154,7 @@ const useStyles = createStyles(({ colors }) => ({
   nameRow: { flexDirection: 'row', gap: 3, paddingLeft: 2 },
   text: { fontSize: 12, lineHeight: 16 },
   longName: { fontFamily: fonts.semiBold, fontSize: 11, letterSpacing: -0.3 },
-  largeName: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 19 },
+  largeName: { fontSize: 14, lineHeight: 19 },
   shrinking: { flexShrink: 1 },
   fixed: { flexShrink: 0 },
 }));

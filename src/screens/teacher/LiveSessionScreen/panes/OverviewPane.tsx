@@ -28,7 +28,12 @@ export function OverviewPane({ view, header, onSelectStudent }: PaneProps) {
 
   const columnHeadings = (
     <Row aria-hidden style={styles.headings}>
-      <Text variant="micro" isSecondary style={styles.name}>
+      <Text
+        variant="micro"
+        isSecondary
+        maxFontSizeMultiplier={1.2}
+        style={styles.name}
+      >
         {questions.length > pageSize
           ? t('overview.page', {
               first: startIndex + 1,

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { Column, Row } from '../../../../components/Stack';
 import { useLayout } from '../../../../hooks/useLayout';
 import { spacing } from '../../../../theme';
@@ -13,6 +11,7 @@ import { AnswersPane } from './AnswersPane';
 import { EmptyRosterPane } from './EmptyRosterPane';
 import { GroupsPane } from './GroupsPane';
 import { OverviewPane } from './OverviewPane';
+import { PaneTabs, type PaneName, type PaneTabsProps } from './PaneTabs';
 
 const PANES = {
   students: StudentGrid,
@@ -21,17 +20,12 @@ const PANES = {
   groups: GroupsPane,
 };
 
-type PaneName = keyof typeof PANES;
-
 const ANSWER_PANE_NAMES: PaneName[] = ['answers', 'groups'];
 
 /** In a shorter window, a pinned summary would leave too little room for the pane. */
 const MIN_PINNED_HEIGHT = 700;
 
-interface TabbedPaneProps extends PaneProps {
-  names: PaneName[];
-  selectedName: PaneName;
-  onSelect: (name: PaneName) => void;
+interface TabbedPaneProps extends PaneProps, PaneTabsProps {
   hasSummary: boolean;
   bottomBar?: ReactElement;
 }
@@ -44,7 +38,6 @@ function TabbedPane({
   bottomBar,
   ...paneProps
 }: TabbedPaneProps) {
-  const { t } = useTranslation('live');
   const { height, fontScale } = useWindowDimensions();
   const { view } = paneProps;
   const isPinned = height / fontScale >= MIN_PINNED_HEIGHT;
@@ -56,11 +49,7 @@ function TabbedPane({
     <Column gap="sm" style={styles.header}>
       {hasSummary && <QuestionSummary view={view} />}
       {names.length > 1 && (
-        <SegmentedControl
-          options={names.map(value => ({ value, label: t(`tabs.${value}`) }))}
-          value={name}
-          onChange={onSelect}
-        />
+        <PaneTabs names={names} selectedName={name} onSelect={onSelect} />
       )}
     </Column>
   );

@@ -67,7 +67,9 @@ export function PresentedQuestion({ view }: { view: QuestionView }) {
           </Text>
         )}
         {isCorrectShown && question.explanation ? (
-          <Text variant="bodyLarge">{question.explanation}</Text>
+          <Text variant={isWide ? 'title' : 'bodyLarge'}>
+            {question.explanation}
+          </Text>
         ) : null}
       </Column>
       <Column gap="sm">

@@ -4,7 +4,7 @@ import { Card } from '../../../../components/Card';
 import { CodeText } from '../../../../components/CodeCard';
 import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
-import { spacing, useTheme } from '../../../../theme';
+import { lightTheme, spacing, ThemeContext, useTheme } from '../../../../theme';
 import type { SessionOutline } from '../../../../utils/liveSession/types';
 import { usePresenceText } from '../usePresenceText';
 
@@ -25,7 +25,9 @@ export function WaitingSlide({ outline }: { outline: SessionOutline }) {
         <Text variant="bodyStrong" color={colors.onAccent}>
           {t('presentation.classCode')}
         </Text>
-        <CodeText code={outline.joinCode} maxFontSize={72} />
+        <ThemeContext value={lightTheme}>
+          <CodeText code={outline.joinCode} maxFontSize={72} />
+        </ThemeContext>
       </Card>
       <Text variant="title" isSecondary align="center">
         {presenceText}
