@@ -101,7 +101,6 @@ type ConnectStudents = (students: Account[], session) => Promise<Socket[]>;
 
 /** Adds `connectStudents`, which makes students present without a browser each. */
 export const test = base.extend<{ connectStudents: ConnectStudents }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
   connectStudents: async ({}, use) => {
     const sockets: Socket[] = [];
     await use((students, session) =>

@@ -45,7 +45,10 @@ export function useAnswerForm({
     }
     haptics.trigger('impact');
     // The draft must equal the stored answer to be recognized in the snapshot.
-    onChangeDraft(answer);
+    // Setting it needlessly would render the screen before the request leaves.
+    if (draft !== answer) {
+      onChangeDraft(answer);
+    }
     submission.mutate(
       { questionRunId: questionRun.id, answer },
       { onError: () => haptics.trigger('error') },
