@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing } from '../../theme';
 import { Text } from '../Text';
+import { SheetScroll } from './SheetScroll';
 import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetProps extends PropsWithChildren {
@@ -80,13 +81,7 @@ export function SheetPanel({
         {isFullHeight ? (
           <View style={[styles.fill, styles.content]}>{children}</View>
         ) : (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScroll contentStyle={styles.content}>{children}</SheetScroll>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>

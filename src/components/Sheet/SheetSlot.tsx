@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useId,
+  useMemo,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -10,24 +11,57 @@ import {
 } from 'react';
 import { durationsMs } from '../../theme';
 
-type SlotState = [string | null, Dispatch<SetStateAction<string | null>>];
-
-const SheetSlotContext = createContext<SlotState>([null, () => {}]);
+/** iOS removes a modal a few frames after it unmounts. Until then this id owns its slot. */
+const DISMISSAL_ID = 'dismissal';
+const DISMISSAL_MS = 80;
 
 /** iOS presents one modal per view controller, so sibling sheets take turns in one slot. */
-export function SheetSlot({ children }: PropsWithChildren) {
-  return (
-    <SheetSlotContext value={useState<string | null>(null)}>
-      {children}
-    </SheetSlotContext>
+interface Slot {
+  /** False inside a sheet that is closing. */
+  isEnabled: boolean;
+  ownerId: string | null;
+  setOwnerId: Dispatch<SetStateAction<string | null>>;
+}
+
+export const SheetSlotContext = createContext<Slot>({
+  isEnabled: false,
+  ownerId: null,
+  setOwnerId: () => {},
+});
+
+function useSlotState(isEnabled: boolean): Slot {
+  const [ownerId, setOwnerId] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (ownerId === DISMISSAL_ID) {
+      const timer = setTimeout(() => setOwnerId(null), DISMISSAL_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [ownerId]);
+
+  return useMemo(
+    () => ({ isEnabled, ownerId, setOwnerId }),
+    [isEnabled, ownerId],
   );
 }
 
-/** True from the moment the slot is free until the closing animation has finished. */
-export function useIsPresented(isVisible: boolean): boolean {
+/** The slot of the sheets that open from screens. */
+export function RootSheetSlot({ children }: PropsWithChildren) {
+  return (
+    <SheetSlotContext value={useSlotState(true)}>{children}</SheetSlotContext>
+  );
+}
+
+/** `isPresented` is true from the moment the slot is free until the closing animation has finished. */
+export function useSheetSlot(isRequested: boolean) {
   const id = useId();
-  const [ownerId, setOwnerId] = useContext(SheetSlotContext);
-  const isOwner = ownerId === id;
+  const { isEnabled, ownerId, setOwnerId } = useContext(SheetSlotContext);
+  const isVisible = isRequested && isEnabled;
+  const isPresented = ownerId === id;
+  const nestedSlot = useSlotState(isVisible);
+  // On iOS, dismissing a modal that presents another removes only the upper one.
+  // The lower one would stay, empty, and block every touch.
+  const canDismiss = isPresented && !isVisible && nestedSlot.ownerId === null;
 
   useEffect(() => {
     if (isVisible && ownerId === null) {
@@ -36,16 +70,20 @@ export function useIsPresented(isVisible: boolean): boolean {
   }, [id, isVisible, ownerId, setOwnerId]);
 
   useEffect(() => {
-    if (isOwner && !isVisible) {
-      const timer = setTimeout(() => setOwnerId(null), durationsMs.fast);
+    if (canDismiss) {
+      const timer = setTimeout(
+        () => setOwnerId(DISMISSAL_ID),
+        durationsMs.fast,
+      );
       return () => clearTimeout(timer);
     }
-  }, [isOwner, isVisible, setOwnerId]);
+  }, [canDismiss, setOwnerId]);
 
   useEffect(
-    () => () => setOwnerId(currentId => (currentId === id ? null : currentId)),
+    () => () =>
+      setOwnerId(currentId => (currentId === id ? DISMISSAL_ID : currentId)),
     [id, setOwnerId],
   );
 
-  return isOwner;
+  return { isVisible, isPresented, nestedSlot };
 }

@@ -2,18 +2,18 @@ import { useEffect, useRef } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SheetPanel, type SheetProps } from './SheetPanel';
-import { SheetSlot, useIsPresented } from './SheetSlot';
+import { SheetSlotContext, useSheetSlot } from './SheetSlot';
 
 export type { SheetProps };
 
 /** A bottom sheet. Its children mount when it opens, so their state starts fresh each time. */
 export function Sheet(props: SheetProps) {
-  const isPresented = useIsPresented(props.isVisible);
+  const { isVisible, isPresented, nestedSlot } = useSheetSlot(props.isVisible);
 
   // The caller usually clears the sheet's subject on close; the last content stays while it slides out.
   const lastVisibleProps = useRef(props);
   useEffect(() => {
-    if (props.isVisible) {
+    if (isVisible) {
       lastVisibleProps.current = props;
     }
   });
@@ -21,7 +21,7 @@ export function Sheet(props: SheetProps) {
   if (!isPresented) {
     return null;
   }
-  const panelProps = props.isVisible
+  const panelProps = isVisible
     ? props
     : { ...lastVisibleProps.current, isVisible: false };
   return (
@@ -35,9 +35,9 @@ export function Sheet(props: SheetProps) {
     >
       {/* On Android a modal is a separate root view, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root}>
-        <SheetSlot>
+        <SheetSlotContext value={nestedSlot}>
           <SheetPanel {...panelProps} />
-        </SheetSlot>
+        </SheetSlotContext>
       </GestureHandlerRootView>
     </Modal>
   );

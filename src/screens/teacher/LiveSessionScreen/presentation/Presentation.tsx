@@ -6,7 +6,7 @@ import { Button } from '../../../../components/Button';
 import { IconButton } from '../../../../components/IconButton';
 import { Notice } from '../../../../components/Notice';
 import { Screen } from '../../../../components/Screen';
-import { useIsPresented } from '../../../../components/Sheet/SheetSlot';
+import { useSheetSlot } from '../../../../components/Sheet/SheetSlot';
 import { Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { hideToast } from '../../../../store/toastStore';
@@ -54,7 +54,7 @@ export function Presentation({
   onExit,
 }: PresentationProps) {
   const { t } = useTranslation(['live', 'common']);
-  const isPresented = useIsPresented(true);
+  const { isPresented } = useSheetSlot(true);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   const primary = keepSafeAction(actionBarProps.primary);
   const secondary = keepSafeAction(actionBarProps.secondary);
