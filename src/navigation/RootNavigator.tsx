@@ -1,9 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren } from 'react';
-import { SheetSlot } from '../components/Sheet/SheetSlot';
+import { RootSheetSlot } from '../components/Sheet/SheetSlot';
 import { useCurrentUser } from '../hooks/contexts';
 import { useCurrentUserSync } from '../hooks/queries/useAccount';
 import { useClassSync } from '../hooks/queries/useClasses';
+import { useLiveSessionSync } from '../hooks/queries/useLiveSessions';
 import { DraftsProvider } from '../providers/DraftsProvider';
 import { SignedInProvider } from '../providers/SignedInProvider';
 import { SignedOutProvider } from '../providers/SignedOutProvider';
@@ -25,7 +26,7 @@ function ThemedNavigationContainer({ children }: PropsWithChildren) {
   );
   return (
     <NavigationContainer theme={theme}>
-      <SheetSlot>{children}</SheetSlot>
+      <RootSheetSlot>{children}</RootSheetSlot>
     </NavigationContainer>
   );
 }
@@ -33,6 +34,7 @@ function ThemedNavigationContainer({ children }: PropsWithChildren) {
 function SignedInStack() {
   useCurrentUserSync();
   useClassSync();
+  useLiveSessionSync();
   return useCurrentUser().role === 'teacher' ? (
     <DraftsProvider>
       <TeacherStack />

@@ -3,9 +3,18 @@ import { useApi } from '../contexts';
 import { useServerEvent } from '../useServerEvent';
 import { queryRoots, useRefreshRoots } from './queryRoots';
 
-/** The live sessions of the user's classes, newest first, kept current by server events. */
+/** The live sessions of the user's classes, newest first. */
 export function useLiveSessions() {
   const api = useApi();
+  return useQuery({
+    queryKey: [queryRoots.liveSessions],
+    queryFn: () => api.get('/sessions/live'),
+    select: ({ items }) => items,
+  });
+}
+
+/** Keeps live sessions and the scores that they change current. Mounted once, for both roles. */
+export function useLiveSessionSync() {
   const refreshRoots = useRefreshRoots();
   const refreshSessions = () => refreshRoots('liveSessions');
   const refreshWithScores = () =>
@@ -16,10 +25,4 @@ export function useLiveSessions() {
   useServerEvent('sessionEnded', refreshWithScores);
   useServerEvent('sessionUpdated', refreshWithScores);
   useServerEvent('sessionDeleted', refreshWithScores);
-
-  return useQuery({
-    queryKey: [queryRoots.liveSessions],
-    queryFn: () => api.get('/sessions/live'),
-    select: ({ items }) => items,
-  });
 }
