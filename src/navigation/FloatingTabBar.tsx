@@ -29,7 +29,11 @@ export function FloatingTabBar({
               onPress={() => navigation.navigate(route.name)}
               style={styles.tab}
             >
-              <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              {/* A flattened view loses its radius on Android when it gains a background. */}
+              <View
+                collapsable={false}
+                style={[styles.pill, isSelected && styles.selectedPill]}
+              >
                 {tabBarIcon?.({
                   focused: isSelected,
                   size: 21,

@@ -32,7 +32,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            {/* A flattened view loses its radius on Android when it gains a background. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selected]}
+            >
               <Text
                 variant="label"
                 align="center"

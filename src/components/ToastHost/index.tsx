@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
@@ -20,7 +21,7 @@ import { Touchable } from '../Touchable';
 const VISIBLE_MS = 3_000;
 const EXTENDED_VISIBLE_MS = 7_000;
 
-/** Shows the store's toast above the tab bar or bottom bar. */
+/** Shows the store's toast above the tab bar or bottom bar, and above the keyboard. */
 export function ToastHost() {
   const toast = useToastStore(state => state.toast);
   const { colors } = useTheme();
@@ -47,7 +48,10 @@ export function ToastHost() {
   const Icon = isError ? CircleAlert : CircleCheck;
   const bottom = insets.bottom + sizes.tabBar + spacing.xl;
   return (
-    <View style={[styles.host, { bottom, left: gutter, right: gutter }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, { bottom, left: gutter, right: gutter }]}
+    >
       <Animated.View
         entering={FadeInDown.duration(durationsMs.fast)}
         style={[
@@ -75,7 +79,7 @@ export function ToastHost() {
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
