@@ -12,6 +12,7 @@ import {
 
 /** What the app has asked of the device. */
 export interface FakeDeviceState {
+  colorScheme: Parameters<AppServices['setColorScheme']>[0];
   isKeepAwakeActive: boolean;
   /** Every value that `isKeepAwakeActive` was set to, in order. */
   keepAwakeHistory: boolean[];
@@ -41,6 +42,7 @@ export function createFakeDevice({
   onShareFile,
 }: FakeDeviceOptions): FakeDevice {
   const state: FakeDeviceState = {
+    colorScheme: 'system',
     isKeepAwakeActive: false,
     keepAwakeHistory: [],
     sharedTexts: [],
@@ -67,6 +69,9 @@ export function createFakeDevice({
       },
     },
     getLanguageTags: () => [...languageTags],
+    setColorScheme: scheme => {
+      state.colorScheme = scheme;
+    },
     keepAwake: {
       activate: () => setKeepAwake(true),
       deactivate: () => setKeepAwake(false),

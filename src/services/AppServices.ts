@@ -63,6 +63,8 @@ export interface AppServices {
   networkStatus: NetworkStatus;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
+  /** Themes what the system draws, such as dialogs and the navigation bar. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   keepAwake: KeepAwake;
   shareSheet: ShareSheet;
   haptics: Haptics;

@@ -13,13 +13,21 @@ interface FormSheetProps<Values>
   children: (props: FormRenderProps<Values>) => ReactNode;
 }
 
-/** Counts how often `isVisible` has become true. */
-function useOpenCount(isVisible: boolean) {
-  const [state, setState] = useState({ isVisible, openCount: 0 });
-  if (state.isVisible !== isVisible) {
-    setState({ isVisible, openCount: state.openCount + Number(isVisible) });
+/** How often the sheet has opened, and `initialValues` as they were the last time. */
+function useLastOpening<Values>(isVisible: boolean, initialValues: Values) {
+  const [opening, setOpening] = useState({
+    isVisible,
+    count: 0,
+    initialValues,
+  });
+  if (opening.isVisible !== isVisible) {
+    setOpening(
+      isVisible
+        ? { isVisible, count: opening.count + 1, initialValues }
+        : { ...opening, isVisible },
+    );
   }
-  return state.openCount;
+  return opening;
 }
 
 // The prompt is part of this sheet, because react-final-form resets a field that remounts.
@@ -50,17 +58,16 @@ function GuardedSheet({
 
 /** A sheet with a form that starts fresh each time, and asks before it discards typed text. */
 export function FormSheet<Values>({
-  initialValues = {},
+  initialValues,
   onSubmit,
   children,
   ...sheetProps
 }: FormSheetProps<Values>) {
-  const openCount = useOpenCount(sheetProps.isVisible);
+  const opening = useLastOpening(sheetProps.isVisible, initialValues);
   return (
     <Form<Values>
-      key={openCount}
-      keepDirtyOnReinitialize
-      initialValues={initialValues}
+      key={opening.count}
+      initialValues={opening.initialValues}
       onSubmit={onSubmit}
     >
       {renderProps => (

@@ -1,5 +1,4 @@
 import { FORM_ERROR } from 'final-form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveGoal } from '../../hooks/queries/useGoals';
 import { limits } from '../../services/api';
@@ -20,16 +19,7 @@ interface GoalSheetProps {
 export function GoalSheet({ initialValues, onClose, onSaved }: GoalSheetProps) {
   const { t } = useTranslation('goals');
   const saveGoal = useSaveGoal();
-  // The form keeps its values while the sheet slides out.
-  const [shownValues, setShownValues] = useState(initialValues);
-  if (initialValues && initialValues !== shownValues) {
-    setShownValues(initialValues);
-  }
-  const formValues = initialValues ?? shownValues;
-  if (!formValues) {
-    return null;
-  }
-  const { goalId } = formValues;
+  const goalId = initialValues?.goalId;
 
   async function handleSubmit({ standard, dueDate, ...values }: GoalValues) {
     const targetPct = parseTargetPct(values.targetPct);
@@ -57,7 +47,7 @@ export function GoalSheet({ initialValues, onClose, onSaved }: GoalSheetProps) {
       onClose={onClose}
       title={t(goalId ? 'form.editTitle' : 'create')}
       submitLabel={t('form.submit')}
-      initialValues={formValues}
+      initialValues={initialValues ?? undefined}
       onSubmit={handleSubmit}
     >
       {({ values }) => (

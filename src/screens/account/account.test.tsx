@@ -63,6 +63,24 @@ it('tells a student who sees their answers', async () => {
   ).toBeOnTheScreen();
 });
 
+it("applies the chosen theme to the system's dialogs", async () => {
+  const { device } = await renderAccountTab({ role: 'student' });
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  expect(device.state.colorScheme).toBe('dark');
+});
+
+it('asks before discarding an edited name', async () => {
+  const { user } = await renderAccountTab({ role: 'student' });
+  await pressButton(new RegExp(user.email));
+  await userEvent.type(await screen.findByDisplayValue(user.displayName), 'x');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
 describe('Password recovery', () => {
   const permission = {
     teacherId: 'teacher-1',

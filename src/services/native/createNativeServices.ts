@@ -3,6 +3,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
+import { Appearance } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import type { AppServices } from '../AppServices';
 import { getApiUrl } from './apiUrl';
@@ -20,6 +21,8 @@ export function createNativeServices(): AppServices {
     storage: createAsyncStorage('bellslip'),
     networkStatus: createNetworkStatus(apiUrl),
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    setColorScheme: scheme =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     shareSheet,
     haptics,

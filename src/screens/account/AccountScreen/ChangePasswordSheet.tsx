@@ -1,10 +1,9 @@
 import { useRef } from 'react';
-import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { PasswordField } from '../../../components/CredentialFields';
-import { Sheet, type SheetProps } from '../../../components/Sheet';
-import { SubmitButton } from '../../../components/SubmitButton';
+import { FormSheet } from '../../../components/FormSheet';
+import { type SheetProps } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useChangePassword } from '../../../hooks/queries/useAccount';
 import type { Schemas } from '../../../services/api';
@@ -28,29 +27,32 @@ export function ChangePasswordSheet({
   }
 
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={t('password.title')}>
-      <Text isSecondary>{t('password.message')}</Text>
-      <Form<Values> onSubmit={values => submitForm(savePassword(values))}>
-        {({ form }) => (
-          <>
-            <PasswordField
-              name="currentPassword"
-              label={t('password.current')}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => newPasswordInput.current?.focus()}
-            />
-            <PasswordField
-              ref={newPasswordInput}
-              isNew
-              name="newPassword"
-              label={t('auth:newPassword')}
-              onSubmitEditing={form.submit}
-            />
-            <SubmitButton label={t('common:save')} />
-          </>
-        )}
-      </Form>
-    </Sheet>
+    <FormSheet<Values>
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('password.title')}
+      submitLabel={t('common:save')}
+      onSubmit={values => submitForm(savePassword(values))}
+    >
+      {({ form }) => (
+        <>
+          <Text isSecondary>{t('password.message')}</Text>
+          <PasswordField
+            name="currentPassword"
+            label={t('password.current')}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => newPasswordInput.current?.focus()}
+          />
+          <PasswordField
+            ref={newPasswordInput}
+            isNew
+            name="newPassword"
+            label={t('auth:newPassword')}
+            onSubmitEditing={form.submit}
+          />
+        </>
+      )}
+    </FormSheet>
   );
 }

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import School from 'lucide-react-native/icons/school';
 import { useState } from 'react';
-import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
 import { DisplayNameField } from '../../../components/CredentialFields/DisplayNameField';
+import { FormSheet } from '../../../components/FormSheet';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { SubmitButton } from '../../../components/SubmitButton';
 import { useCurrentUser } from '../../../hooks/contexts';
 import { useRenameUser } from '../../../hooks/queries/useAccount';
 import type { Schemas } from '../../../services/api';
@@ -43,29 +41,24 @@ export function ProfileSection() {
           />
         )}
       </ListGroup>
-      <Sheet
+      <FormSheet<Schemas['UpdateUserRequest']>
         isVisible={isEditing}
         onClose={closeSheet}
         title={t('profile.editName')}
+        submitLabel={t('common:save')}
+        initialValues={{ displayName }}
+        onSubmit={values =>
+          submitForm(renameUser.mutateAsync(values).then(closeSheet))
+        }
       >
-        <Form<Schemas['UpdateUserRequest']>
-          initialValues={{ displayName }}
-          onSubmit={values =>
-            submitForm(renameUser.mutateAsync(values).then(closeSheet))
-          }
-        >
-          {({ form }) => (
-            <>
-              <DisplayNameField
-                userRole={role}
-                enterKeyHint="done"
-                onSubmitEditing={form.submit}
-              />
-              <SubmitButton label={t('common:save')} />
-            </>
-          )}
-        </Form>
-      </Sheet>
+        {({ form }) => (
+          <DisplayNameField
+            userRole={role}
+            enterKeyHint="done"
+            onSubmitEditing={form.submit}
+          />
+        )}
+      </FormSheet>
     </>
   );
 }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
+import { useSheets } from '../../../hooks/useSheets';
 import { SettingsSection } from '../SettingsSection';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { SignOutSheet } from './SignOutSheet';
@@ -12,17 +12,14 @@ import { SignOutSheet } from './SignOutSheet';
 export function SecuritySection() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'password' | 'signOut' | null>(
-    null,
-  );
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, getSheetProps } = useSheets<'password' | 'signOut'>();
   return (
     <>
       <SettingsSection title={t('security')}>
         <ListRow
           icon={Lock}
           title={t('password.title')}
-          onPress={() => setOpenSheet('password')}
+          onPress={() => openSheet('password')}
         />
         <ListRow
           icon={KeyRound}
@@ -32,18 +29,11 @@ export function SecuritySection() {
         <ListRow
           icon={MonitorSmartphone}
           title={t('signOut.everywhere.action')}
-          onPress={() => setOpenSheet('signOut')}
+          onPress={() => openSheet('signOut')}
         />
       </SettingsSection>
-      <ChangePasswordSheet
-        isVisible={openSheet === 'password'}
-        onClose={closeSheet}
-      />
-      <SignOutSheet
-        scope="everywhere"
-        isVisible={openSheet === 'signOut'}
-        onClose={closeSheet}
-      />
+      <ChangePasswordSheet {...getSheetProps('password')} />
+      <SignOutSheet scope="everywhere" {...getSheetProps('signOut')} />
     </>
   );
 }
