@@ -21,7 +21,9 @@ export const storableStringSchema = z
 
 /** Trimmed text that may be empty. */
 export function createTextSchema(maxLength: number) {
-  return storableStringSchema.trim().max(maxLength);
+  // Without `abort`, later steps would still run, and Unicode normalization of
+  // an oversized value can block the event loop for minutes.
+  return storableStringSchema.trim().max(maxLength, { abort: true });
 }
 
 export function createRequiredTextSchema(maxLength: number) {
