@@ -1,13 +1,35 @@
 import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import { assessments, questions } from '../../db/schema/index.ts';
-import { ApiError } from '../../http/apiError.ts';
+import {
+  assessments,
+  classes,
+  questions,
+  sessionQuestions,
+  sessions,
+} from '../../db/schema/index.ts';
+import { ApiError, createNotFoundError } from '../../http/apiError.ts';
 import { limits } from '../../limits.ts';
 import { getNextUpdatedAt } from '../assessments/versions.ts';
 import { parseAnswer } from '../responses/parseAnswer.ts';
 import { normalizeText } from '../scoring/index.ts';
-import { lockOwnQuestion } from './queries.ts';
+
+/** Takes no lock on the session: Start and the assessment's deletion lock the assessment first. */
+async function getSourceIds(db: Database, teacherId: string, id: string) {
+  const [sourceIds] = await db
+    .select({
+      assessmentId: sessions.assessmentId,
+      sourceQuestionId: sessionQuestions.sourceQuestionId,
+    })
+    .from(sessionQuestions)
+    .innerJoin(sessions, eq(sessions.id, sessionQuestions.sessionId))
+    .innerJoin(classes, eq(classes.id, sessions.classId))
+    .where(and(eq(sessionQuestions.id, id), eq(classes.teacherId, teacherId)));
+  if (!sourceIds) {
+    throw createNotFoundError('session question', id);
+  }
+  return sourceIds;
+}
 
 /** Locks the assessment, and returns its question if that is still a text question. */
 async function lockSourceQuestion(
@@ -41,18 +63,14 @@ export function saveAcceptedAnswer(
   answer: string,
 ) {
   return db.transaction(async tx => {
-    const { session, question } = await lockOwnQuestion(
+    const { assessmentId, sourceQuestionId } = await getSourceIds(
       tx,
       teacherId,
       questionId,
     );
     const source =
-      session.assessmentId && question.sourceQuestionId
-        ? await lockSourceQuestion(
-            tx,
-            session.assessmentId,
-            question.sourceQuestionId,
-          )
+      assessmentId && sourceQuestionId
+        ? await lockSourceQuestion(tx, assessmentId, sourceQuestionId)
         : undefined;
     if (!source?.correctAnswer) {
       throw new ApiError(
