@@ -4,6 +4,7 @@ import { ApiError } from '../http/apiError.ts';
 import {
   authenticateToken,
   createInvalidTokenError,
+  hashSecret,
   type AuthenticatedUser,
 } from '../http/authentication.ts';
 import { getTokenRoom, getUserRoom } from './rooms.ts';
@@ -16,6 +17,7 @@ type ClientEvents = Record<string, (...args: unknown[]) => void>;
 
 interface SocketData {
   user: AuthenticatedUser;
+  tokenHash: string;
 }
 
 export type SocketServer = Server<
@@ -56,6 +58,16 @@ async function authenticateSocket(context: AppContext, socket: UserSocket) {
   socket.handshake.auth = {};
   socket.handshake.headers = {};
   socket.data.user = await authenticateToken(context, token);
+  socket.data.tokenHash = hashSecret(token);
+}
+
+async function joinUserRooms({ findToken }: AppContext, socket: UserSocket) {
+  const { user, tokenHash } = socket.data;
+  await socket.join([getUserRoom(user.id), getTokenRoom(user.tokenId)]);
+  // A revocation between the handshake and the join could not reach this socket.
+  if (!(await findToken(tokenHash))) {
+    socket.disconnect(true);
+  }
 }
 
 export function acceptConnections(context: AppContext, io: SocketServer) {
@@ -74,7 +86,9 @@ export function acceptConnections(context: AppContext, io: SocketServer) {
   });
 
   io.on('connection', socket => {
-    const { id, tokenId } = socket.data.user;
-    void socket.join([getUserRoom(id), getTokenRoom(tokenId)]);
+    joinUserRooms(context, socket).catch((err: unknown) => {
+      context.logger.error({ err }, 'socket token check failed');
+      closeTransport(socket);
+    });
   });
 }

@@ -5,9 +5,9 @@ import { classes, sessions, standards, users } from '../../db/schema/index.ts';
 import { deleteEmptyOrgs } from '../orgs/membership.ts';
 import { endLiveSession } from '../sessions/endService.ts';
 import { listMemberships, notifyUserChanged } from './notifications.ts';
-import { confirmPassword } from './passwordChange.ts';
+import { confirmPassword, lockConfirmedUser } from './passwordChange.ts';
 import { deleteUserTokens, disconnectTokens } from './tokens.ts';
-import { getUser, lockUser } from './users.ts';
+import { getUser } from './users.ts';
 
 /** Classes and custom targets outlive their teacher, because students' history refers to them. */
 async function archiveTeacherData(tx: Database, teacherId: string, now: Date) {
@@ -27,10 +27,10 @@ export async function deleteAccount(
   userId: string,
   password: string,
 ) {
-  await confirmPassword(context, userId, password);
+  const confirmedUser = await confirmPassword(context, userId, password);
   const memberships = await listMemberships(context.db, userId);
   const deletedTokens = await context.db.transaction(async tx => {
-    await lockUser(tx, userId);
+    await lockConfirmedUser(tx, confirmedUser);
     const { orgIds } = await getUser(tx, userId);
     const userTokens = await deleteUserTokens(tx, userId);
     await archiveTeacherData(tx, userId, context.clock.now());

@@ -7,6 +7,11 @@ import type { AuthenticatedUser } from '../../http/authentication.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
 import type { ChangePasswordRequest } from './schemas.ts';
 import { deleteUserTokens, disconnectTokens } from './tokens.ts';
+import { lockUser } from './users.ts';
+
+function createWrongPasswordError() {
+  return new ApiError('wrongPassword', 'the current password is incorrect');
+}
 
 /**
  * Failures count by user id, apart from sign-in failures, so that someone
@@ -26,7 +31,19 @@ export async function confirmPassword(
     },
   );
   if (!confirmedUser) {
-    throw new ApiError('wrongPassword', 'the current password is incorrect');
+    throw createWrongPasswordError();
+  }
+  return confirmedUser;
+}
+
+/** Locks the user that `confirmPassword` returned, and throws if the password has changed since. */
+export async function lockConfirmedUser(
+  tx: Database,
+  { id, passwordHash }: { id: string; passwordHash: string },
+) {
+  const lockedUser = await lockUser(tx, id);
+  if (lockedUser?.passwordHash !== passwordHash) {
+    throw createWrongPasswordError();
   }
 }
 
@@ -45,9 +62,14 @@ export async function changePassword(
   user: AuthenticatedUser,
   { currentPassword, newPassword }: ChangePasswordRequest,
 ) {
-  await confirmPassword(context, user.id, currentPassword);
+  const confirmedUser = await confirmPassword(
+    context,
+    user.id,
+    currentPassword,
+  );
   const passwordHash = await hashPassword(newPassword);
   const deletedTokens = await context.db.transaction(async tx => {
+    await lockConfirmedUser(tx, confirmedUser);
     await storePasswordHash(tx, user.id, passwordHash);
     return deleteUserTokens(tx, user.id, user.tokenId);
   });

@@ -7,7 +7,7 @@ import { classes, enrollments, resetCodes } from '../../db/schema/index.ts';
 import { ApiError, createNotFoundError } from '../../http/apiError.ts';
 import { hashSecret } from '../../http/authentication.ts';
 import { limits } from '../../limits.ts';
-import { confirmPassword } from './passwordChange.ts';
+import { confirmPassword, lockConfirmedUser } from './passwordChange.ts';
 import { hasResetPermission } from './resetPermissions.ts';
 import { findUserByEmail, lockUser } from './users.ts';
 
@@ -65,8 +65,11 @@ export async function issueSavedResetCode(
   userId: string,
   password: string,
 ) {
-  await confirmPassword(context, userId, password);
-  return storeResetCode(context.db, context.clock.now(), userId, 'saved');
+  const confirmedUser = await confirmPassword(context, userId, password);
+  return context.db.transaction(async tx => {
+    await lockConfirmedUser(tx, confirmedUser);
+    return storeResetCode(tx, context.clock.now(), userId, 'saved');
+  });
 }
 
 export function issueTeacherResetCode(

@@ -51,11 +51,12 @@ export async function renameUser(
   return getUser(db, userId);
 }
 
-/** Serializes the transactions that change one account's credentials or delete it. */
+/** Serializes the transactions that change one account's credentials or goals, or delete it. */
 export async function lockUser(tx: Database, userId: string) {
-  await tx
-    .select({ id: users.id })
+  const [user] = await tx
+    .select({ passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
+  return user;
 }
