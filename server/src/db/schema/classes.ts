@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  foreignKey,
   index,
   pgTable,
   primaryKey,
@@ -67,5 +68,24 @@ export const enrollments = pgTable(
       'enrollments_roster_name_length',
       hasLength(table.rosterName, 1, limits.displayNameMaxLength),
     ),
+  ],
+);
+
+/** The time from a student's removal to their rejoining, in which they could answer nothing. */
+export const enrollmentGaps = pgTable(
+  'enrollment_gaps',
+  {
+    classId: uuid().notNull(),
+    studentId: uuid().notNull(),
+    removedAt: instantColumn().notNull(),
+    rejoinedAt: instantColumn().notNull(),
+  },
+  table => [
+    foreignKey({
+      name: 'enrollment_gaps_enrollment_fk',
+      columns: [table.classId, table.studentId],
+      foreignColumns: [enrollments.classId, enrollments.studentId],
+    }).onDelete('cascade'),
+    primaryKey({ columns: [table.classId, table.studentId, table.removedAt] }),
   ],
 );

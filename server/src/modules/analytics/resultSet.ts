@@ -1,6 +1,7 @@
 import { and, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Database } from '../../db/database.ts';
 import { sessions } from '../../db/schema/index.ts';
+import { isWithinEnrollmentGap } from '../classes/enrollmentGaps.ts';
 import type { SessionFilter } from './inputSchemas.ts';
 
 interface ScopeFilter extends SessionFilter {
@@ -91,9 +92,14 @@ function selectScoredQuestions({ standardId, needsStandardIds }: ResultScope) {
  */
 function selectResults(scope: ResultScope) {
   const isAnswered = sql`question.id = any(participant.answered_ids)`;
+  const isWithinGap = isWithinEnrollmentGap(
+    { classId: sessions.classId, studentId: sql`participant.student_id` },
+    { id: sql`question.id`, closedAt: sql`question.closed_at` },
+  );
   const wasEnrolled = sql`(
     coalesce(question.closed_at, 'infinity') >= participant.joined_at
     and (participant.removed_at is null or (${selectLaunchTime}) <= participant.removed_at)
+    and not ${isWithinGap}
   )`;
   return sql`
     select sessions.id as session_id, result.*
@@ -113,7 +119,7 @@ function selectResults(scope: ResultScope) {
         ) as counts_toward_mastery,
         question.standard_ids
       from participant
-      left join question on ${wasEnrolled} or ${isAnswered}
+      left join question on ${isAnswered} or ${wasEnrolled}
     ) result
     where ${matchSessions(scope)}`;
 }

@@ -5,6 +5,7 @@ import { classes, enrollments } from '../../db/schema/index.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { limits } from '../../limits.ts';
 import { isEnrolledIn, requireClass } from './access.ts';
+import { recordEnrollmentGap } from './enrollmentGaps.ts';
 import { notifyEnrollmentChanged } from './notifications.ts';
 import { listStudentClasses } from './queries.ts';
 
@@ -51,10 +52,13 @@ function enrollByCode(
       return undefined;
     }
     await requireJoinable(transaction, schoolClass, studentId);
+    const key = { classId: schoolClass.id, studentId };
+    const now = clock.now();
+    await recordEnrollmentGap(transaction, key, now);
     // A rejoin keeps `joinedAt`, which decides the questions that count toward past scores.
     await transaction
       .insert(enrollments)
-      .values({ classId: schoolClass.id, studentId, joinedAt: clock.now() })
+      .values({ ...key, joinedAt: now })
       .onConflictDoUpdate({
         target: [enrollments.classId, enrollments.studentId],
         set: { removedAt: null },

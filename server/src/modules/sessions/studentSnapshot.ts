@@ -14,7 +14,12 @@ function toStudentQuestion(
   rows: SnapshotRow[],
   { session, joinedAt }: SnapshotRow,
 ) {
-  const { question, questionRun, response } = rows.at(-1) ?? {};
+  const {
+    question,
+    questionRun,
+    response,
+    isWithinEnrollmentGap = false,
+  } = rows.at(-1) ?? {};
   if (!question || !questionRun) {
     return undefined;
   }
@@ -43,7 +48,9 @@ function toStudentQuestion(
     questionRun,
     response: countedResponse,
     previousAnswer: null,
-    isClosedBeforeJoin: !countedResponse && questionRun.closedAt < joinedAt,
+    isClosedBeforeJoin:
+      !countedResponse &&
+      (questionRun.closedAt < joinedAt || isWithinEnrollmentGap),
     feedback: session.showFeedback ? feedback : null,
   };
 }

@@ -8,6 +8,7 @@ import {
   sessionQuestions,
   sessions,
 } from '../../db/schema/index.ts';
+import { isWithinEnrollmentGap } from '../classes/enrollmentGaps.ts';
 
 /**
  * One row per run, in one statement, so that a run's state and its result agree.
@@ -23,6 +24,10 @@ export function prepareStudentSnapshotQuery(db: Database) {
       joinedAt: enrollments.joinedAt,
       removedAt: enrollments.removedAt,
       question: sessionQuestions,
+      isWithinEnrollmentGap: isWithinEnrollmentGap(
+        enrollments,
+        sessionQuestions,
+      ),
       questionRun: questionRuns,
       response: responses,
     })
