@@ -138,5 +138,5 @@ const styles = StyleSheet.create({
   plot: { height: PLOT_HEIGHT },
   // Touches must land on the Pressable, because locationX is relative to the target.
   drawing: { position: 'absolute', pointerEvents: 'none' },
-  axisLabel: { fontSize: 11 },
+  axisLabel: { fontSize: 11, flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { createErrorResponse } from '../../../../dev/testing';
 import {
   buildClassAnalytics,
   buildMastery,
+  buildStudentMastery,
   renderClassAnalytics,
 } from '../../../../dev/testing/analyticsFixtures';
 import { pressButton } from '../../../../dev/testing/interactions';
@@ -14,6 +15,17 @@ it("names each student's weakest standard", async () => {
 
   expect(
     await screen.findByLabelText('Maya Chen, 50%, Needs help with 6.RP.A.2'),
+  ).toBeOnTheScreen();
+});
+
+it('does not say that a student in the high band needs help', async () => {
+  const students = [buildStudentMastery({ masteryPct: 92 })];
+  await renderClassAnalytics({
+    'GET /classes/{id}/analytics': buildClassAnalytics({ students }),
+  });
+
+  expect(
+    await screen.findByLabelText('Maya Chen, 92%, Lowest: 6.RP.A.2'),
   ).toBeOnTheScreen();
 });
 

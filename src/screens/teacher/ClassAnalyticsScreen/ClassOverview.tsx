@@ -11,7 +11,7 @@ import { StudentPercentRow } from '../../../components/StudentPercentRow';
 import { TrendCard } from '../../../components/TrendCard';
 import { formatNotEnoughData } from '../../../i18n/masteryText';
 import type { Schemas } from '../../../services/api';
-import { findWeakest } from '../../../utils/mastery';
+import { findWeakest, getMasteryBand } from '../../../utils/mastery';
 import { toTrendPoints } from '../../../utils/trend';
 
 interface ClassOverviewProps {
@@ -32,9 +32,12 @@ export function ClassOverview({
     }
     const weakestId = findWeakest(student.standards)?.standardId;
     const weakest = standards.find(item => item.standardId === weakestId);
-    return weakest
-      ? t('class.needsHelp', { code: weakest.code })
-      : t('common:questionCount', { count: student.questionCount });
+    if (!weakest) {
+      return t('common:questionCount', { count: student.questionCount });
+    }
+    return getMasteryBand(student.masteryPct) === 'high'
+      ? t('class.lowestStandard', { code: weakest.code })
+      : t('class.needsHelp', { code: weakest.code });
   }
 
   return (

@@ -45,7 +45,7 @@ export function LowestAccuracyCard({
     <Card variant="accentSoft" style={styles.card}>
       <Row gap="sm">
         <Lightbulb size={19} color={colors.text} />
-        <Text variant="bodyStrong" role="heading">
+        <Text variant="bodyStrong" role="heading" style={styles.title}>
           {t('reteach.title')}
         </Text>
       </Row>
@@ -94,5 +94,6 @@ export function LowestAccuracyCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
+  title: { flexShrink: 1 },
   actions: { paddingTop: spacing.sm },
 });
