@@ -68,16 +68,33 @@ describe('the question list', () => {
 });
 
 describe('the question editor', () => {
-  it('keeps the choices across a change of type', async () => {
+  it('keeps an edited choice across a change of type', async () => {
     await openEditor();
     await pressButton(/^Question 1,/);
+    await userEvent.paste(screen.getByLabelText('Choice B'), 'Edited');
 
     await userEvent.press(screen.getByRole('radio', { name: 'Number' }));
     await userEvent.press(
       screen.getByRole('radio', { name: 'Multiple choice' }),
     );
 
-    expect(screen.getByLabelText('Choice B')).toHaveDisplayValue('25');
+    expect(screen.getByLabelText('Choice B')).toHaveDisplayValue('Edited');
+  });
+
+  it('adds a blank choice where one was removed', async () => {
+    const questions = [buildQuestion({ choices: ['10', '25', '50'] })];
+    await openEditor({
+      'GET /assessments/{id}': buildAssessment({ questions }),
+    });
+    await pressButton(/^Question 1,/);
+    await pressButton('Remove choice A');
+
+    await pressButton('Add choice');
+
+    const texts = screen
+      .getAllByLabelText(/^Choice [A-F]$/)
+      .map(field => field.props.value);
+    expect(texts).toEqual(['25', '50', '']);
   });
 
   it('shows an error at the field that is missing', async () => {
@@ -90,6 +107,17 @@ describe('the question editor', () => {
     expect(
       screen.getByText('Mark one of the choices as correct'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the errors of an incomplete question when it is opened again', async () => {
+    await openEditor();
+    await pressButton(/^Question 1,/);
+    await userEvent.press(screen.getByRole('radio', { name: 'Number' }));
+    await pressButton('Back');
+
+    await pressButton(/^Question 1,/);
+
+    expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
   });
 
   it('adds no question when it is left blank', async () => {
