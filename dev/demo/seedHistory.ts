@@ -17,7 +17,7 @@ import type { Library } from './seedLibrary';
 import type { DemoClass } from './seedSchool';
 
 const ABSENCE_PROBABILITY = 0.06;
-const SKIP_PROBABILITY = 0.02;
+const UNANSWERED_PROBABILITY = 0.02;
 // How much the probability of a correct answer grows over the term.
 const TERM_GROWTH = 0.22;
 const FORMAT_OFFSETS = {
@@ -79,7 +79,7 @@ async function seedSession(
     }
     const rules = { ...question, tolerance: null };
     return presentStudents
-      .filter(() => random() > SKIP_PROBABILITY)
+      .filter(() => random() > UNANSWERED_PROBABILITY)
       .map(student => {
         const probability = getAbility(student.displayName) + probabilityOffset;
         const answer = chooseAnswer(demoQuestion, probability, random);

@@ -21,7 +21,7 @@ const OPEN_ENDED_ANSWERS = [
   'I’m not sure yet',
 ];
 
-/** Typical slips: the sign, a factor of two, the decimal point, off by one. */
+/** Typical errors: the sign, a factor of two, the decimal point, off by one. */
 function listNumericErrors(correct: string | null): string[] {
   const [numerator, denominator] = correct?.split('/') ?? [];
   if (denominator) {
@@ -62,7 +62,7 @@ function toAnswerOptions(question: Schemas['SessionQuestion']): AnswerOptions {
   return demoQuestion ?? { correct, otherAnswers: listOtherAnswers(question) };
 }
 
-/** Students never receive the keys, so the simulator reads them as the teacher. */
+/** Students never receive the correct answers, so the simulator reads them as the teacher. */
 export function createAnswerOptionsLoader(
   teacher: ApiClient,
   sessionId: string,

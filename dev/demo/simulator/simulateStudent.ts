@@ -6,9 +6,9 @@ import { getStudentEmail } from '../logins';
 import type { AnswerOptions } from './answerOptions';
 import { getErrorCode, serverUrl, signIn, type Schemas } from './apiClient';
 
-const MAX_ARRIVAL_DELAY_MS = 4000;
-const MIN_THINKING_MS = 2000;
-const MAX_EXTRA_THINKING_MS = 18_000;
+const MAX_JOIN_DELAY_MS = 4000;
+const MIN_ANSWER_DELAY_MS = 2000;
+const MAX_EXTRA_ANSWER_DELAY_MS = 18_000;
 // Students do better when a question is asked again after discussion.
 const REPEAT_BONUS = 0.2;
 // Long enough for the development server to restart.
@@ -18,13 +18,13 @@ const MAX_FAILURE_COUNT = 10;
 const LOST_ACCESS_CODES = ['removedFromClass', 'notFound', 'invalidToken'];
 const REFETCH_EVENTS = ['questionOpened', 'sessionEnded', 'enrollmentChanged'];
 
-/** Takes part as the app does, and resolves when the session ends or the student is removed. */
+/** Uses the API as the app does, and resolves when the session ends or the student is removed. */
 export async function simulateStudent(
   name: string,
   sessionId: string,
   loadAnswerOptions: (questionId: string) => Promise<AnswerOptions>,
 ): Promise<void> {
-  await wait(Math.random() * MAX_ARRIVAL_DELAY_MS);
+  await wait(Math.random() * MAX_JOIN_DELAY_MS);
   const client = await signIn(getStudentEmail(name));
   const socket = io(serverUrl, {
     transports: ['websocket'],
@@ -33,16 +33,16 @@ export async function simulateStudent(
   });
   let failureCount = 0;
   let isStale = false;
-  let wakeUp = () => {};
+  let resolveWait = () => {};
 
   function requestRefetch() {
     isStale = true;
-    wakeUp();
+    resolveWait();
   }
 
   function waitUntilStale(timeoutMs?: number) {
     return new Promise<void>(resolve => {
-      wakeUp = resolve;
+      resolveWait = resolve;
       if (isStale) {
         resolve();
       } else if (timeoutMs) {
@@ -55,9 +55,9 @@ export async function simulateStudent(
     id,
     questionRun,
   }: Schemas['StudentQuestion']) {
-    // Squaring makes most students quick and leaves a few stragglers.
+    // Squaring makes most students quick and a few slow.
     await waitUntilStale(
-      MIN_THINKING_MS + Math.random() ** 2 * MAX_EXTRA_THINKING_MS,
+      MIN_ANSWER_DELAY_MS + Math.random() ** 2 * MAX_EXTRA_ANSWER_DELAY_MS,
     );
     if (isStale) {
       return;
@@ -72,8 +72,8 @@ export async function simulateStudent(
     await client.post(`/question-runs/${questionRun.id}/responses`, { answer });
   }
 
-  /** Returns false once there is nothing more to take part in. */
-  async function takeTurn() {
+  /** Returns false once the session has ended. */
+  async function processSnapshot() {
     isStale = false;
     const { session, questions } = await client.get<Schemas['StudentSnapshot']>(
       `/sessions/${sessionId}/student-snapshot`,
@@ -113,9 +113,9 @@ export async function simulateStudent(
   socket.on('disconnect', requestRefetch);
   REFETCH_EVENTS.forEach(eventName => socket.on(eventName, requestRefetch));
   try {
-    let isTakingPart = true;
-    while (isTakingPart) {
-      isTakingPart = await takeTurn().catch(handleError);
+    let isActive = true;
+    while (isActive) {
+      isActive = await processSnapshot().catch(handleError);
     }
   } finally {
     socket.disconnect();

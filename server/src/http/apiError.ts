@@ -45,3 +45,26 @@ export class ApiError extends Error {
 export function createNotFoundError(resourceName: string, id: string) {
   return new ApiError('notFound', `${resourceName} ${id} was not found`);
 }
+
+/** Returns the first of `rows`, or throws `notFound`. */
+export function requireRow<Row>(
+  [row]: Row[],
+  resourceName: string,
+  id: string,
+) {
+  if (!row) {
+    throw createNotFoundError(resourceName, id);
+  }
+  return row;
+}
+
+/** For a rule that a route's schema cannot check. `path` is dotted, as in `fields`. */
+export function createInvalidFieldError(
+  path: string,
+  fieldError: FieldError,
+  reason: string,
+) {
+  return new ApiError('invalidInput', `${path}: ${reason}`, {
+    fields: { [path]: fieldError },
+  });
+}

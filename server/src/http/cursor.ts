@@ -1,3 +1,4 @@
+import { sql, type Column } from 'drizzle-orm';
 import { z } from 'zod';
 
 /** The sort key of a page's last row. It stays valid after that row is deleted. */
@@ -13,4 +14,27 @@ export type Cursor = z.infer<typeof cursorSchema>;
 
 export function formatCursor(instant: Date, id: string) {
   return `${instant.getTime()}_${id}`;
+}
+
+/** Matches the rows that follow `cursor` in descending order of the two columns. */
+export function isAfterCursor(
+  cursor: Cursor | undefined,
+  instantColumn: Column,
+  idColumn: Column,
+) {
+  return (
+    cursor &&
+    sql`(${instantColumn}, ${idColumn}) < (${cursor.instant}, ${cursor.id})`
+  );
+}
+
+/** Select `pageSize + 1` rows: the extra one shows that another page follows. */
+export function toPage<Row>(
+  rows: Row[],
+  pageSize: number,
+  getCursor: (lastRow: Row) => string,
+) {
+  const items = rows.slice(0, pageSize);
+  const lastRow = rows.length > pageSize ? items.at(-1) : undefined;
+  return { items, nextCursor: lastRow ? getCursor(lastRow) : null };
 }

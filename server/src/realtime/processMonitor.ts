@@ -14,20 +14,20 @@ export function startProcessMonitor(io: SocketServer, logger: Logger) {
   const ownProcessId = randomUUID();
   const timeoutsByProcessId = new Map<string, NodeJS.Timeout>();
 
-  function forgetProcess(processId: string) {
+  function clearProcessTimeout(processId: string) {
     clearTimeout(timeoutsByProcessId.get(processId));
     timeoutsByProcessId.delete(processId);
   }
 
   function handleTimeout(processId: string) {
     logger.warn('another server process missed its heartbeats');
-    forgetProcess(processId);
+    clearProcessTimeout(processId);
     io.sockets.sockets.forEach(closeTransport);
   }
 
-  io.on('processStopped', forgetProcess);
+  io.on('processStopped', clearProcessTimeout);
   io.on('processHeartbeat', (processId: string) => {
-    forgetProcess(processId);
+    clearProcessTimeout(processId);
     const timeout = setTimeout(handleTimeout, HEARTBEAT_TIMEOUT_MS, processId);
     timeoutsByProcessId.set(processId, timeout.unref());
   });

@@ -12,10 +12,10 @@ import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-const visitor = createClient(server);
+const anonymousClient = createClient(server);
 
 function register(overrides = {}) {
-  return visitor.post('/auth/register', {
+  return anonymousClient.post('/auth/register', {
     ...generateCredentials(),
     role: 'teacher',
     displayName: 'Ms. Rivera',
@@ -24,7 +24,7 @@ function register(overrides = {}) {
 }
 
 function logIn({ email, password }) {
-  return visitor.post('/auth/login', { email, password });
+  return anonymousClient.post('/auth/login', { email, password });
 }
 
 describe('POST /auth/register', () => {

@@ -13,7 +13,7 @@ import {
 } from '../support/sessions.ts';
 
 export const STUDENT_COUNT = 3;
-export const STANDARD_COUNT = 3;
+const STANDARD_COUNT = 3;
 
 function generatePerStudent<Value>(arbitrary: fc.Arbitrary<Value>) {
   return fc.array(arbitrary, {
@@ -22,7 +22,7 @@ function generatePerStudent<Value>(arbitrary: fc.Arbitrary<Value>) {
   });
 }
 
-function generateRarely() {
+function generateRareBoolean() {
   return fc.constantFrom(false, false, false, false, true);
 }
 
@@ -36,10 +36,10 @@ const questionArbitrary = fc.record({
       maxLength: runCount,
     }),
   ),
-  isOpenEnded: generateRarely(),
-  isExcluded: generateRarely(),
+  isOpenEnded: generateRareBoolean(),
+  isExcluded: generateRareBoolean(),
   /** A regrade that marks WRONG as correct. */
-  hasOverride: generateRarely(),
+  hasOverride: generateRareBoolean(),
 });
 
 export const historyArbitrary = fc.record({
@@ -47,18 +47,18 @@ export const historyArbitrary = fc.record({
     fc.record({
       kind: fc.constantFrom('formative', 'summative'),
       showFeedback: fc.boolean(),
-      absences: generatePerStudent(generateRarely()),
+      absences: generatePerStudent(generateRareBoolean()),
       questions: fc.array(questionArbitrary, { minLength: 1, maxLength: 4 }),
     }),
     { minLength: 2, maxLength: 4 },
   ),
   /** The index, across all sessions, of the question before which each student joins. */
   joinIndexes: generatePerStudent(fc.constantFrom(0, 0, 0, 1, 2, 5)),
-  removals: generatePerStudent(generateRarely()),
+  removals: generatePerStudent(generateRareBoolean()),
   lastSessionState: fc.constantFrom('ended', 'ended', 'live'),
 });
 
-/** Plays `history` through the API, and returns the class, its targets and its sessions. */
+/** Stores `history` through the API, and returns the class, its targets and its sessions. */
 export async function storeHistory(server, teacher, students, history) {
   const schoolClass = await createClass(teacher);
   const targets = [];
@@ -81,7 +81,7 @@ export async function storeHistory(server, teacher, students, history) {
     }
   }
 
-  async function playQuestion(session, plan, position: number) {
+  async function runQuestion(session, plan, position: number) {
     const question = plan.questions[position];
     let questionRun;
     for (const answers of question.runs) {
@@ -129,7 +129,7 @@ export async function storeHistory(server, teacher, students, history) {
     sessions.push(session);
     for (const position of plan.questions.keys()) {
       await joinStudentsUpTo(questionIndex++);
-      await playQuestion(session, plan, position);
+      await runQuestion(session, plan, position);
     }
     if (
       sessions.length < history.sessions.length ||

@@ -103,7 +103,7 @@ describe('with the teacher on one process and the students on another', () => {
   it('a removed student receives no later question', async () => {
     const { teacher, schoolClass, student, session, studentSocket } =
       await createSplitSession();
-    const witnessSocket = await connectToSession(
+    const controlSocket = await connectToSession(
       routeTo(studentServer, teacher),
       session,
     );
@@ -111,7 +111,7 @@ describe('with the teacher on one process and the students on another', () => {
     await removeStudent(teacher, schoolClass, student).expect(204);
     await removal;
     const events = recordEvents(studentSocket);
-    const launch = waitForEvent(witnessSocket, 'questionOpened');
+    const launch = waitForEvent(controlSocket, 'questionOpened');
 
     await launchQuestion(teacher, session);
     await launch;

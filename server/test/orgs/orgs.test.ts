@@ -165,10 +165,10 @@ describe('administration', () => {
     ['delete', '/members/:adminId'],
   ])('hides the org from %s %j by a non-member', async (method, suffix) => {
     const { admin, org } = await createOrgWithMember(server);
-    const outsider = await registerTeacher(server);
+    const nonMember = await registerTeacher(server);
     const path = `/orgs/${org.id}${suffix.replace(':adminId', admin.id)}`;
 
-    const response = await outsider[method](path, { name: 'Adams' });
+    const response = await nonMember[method](path, { name: 'Adams' });
 
     expect(response.status).toBe(404);
   });

@@ -39,11 +39,11 @@ describe.each(['school', 'district', 'network'])('%s scope', type => {
 
   it('denies access to a member of another org of that type', async () => {
     const { admin, org } = await createOrgWithMember(server, type);
-    const { member: outsider } = await createOrgWithMember(server, type);
+    const { member: nonMember } = await createOrgWithMember(server, type);
 
     const assessment = await shareWithOrg(admin, org);
 
-    expect(await getAccess(outsider, assessment)).toEqual(NO_ACCESS);
+    expect(await getAccess(nonMember, assessment)).toEqual(NO_ACCESS);
   });
 
   it("denies access to the owner's colleague in another org", async () => {

@@ -67,11 +67,16 @@ describe('parseNumber', () => {
   it('reads a mixed number as its improper fraction', () => {
     const positive = fc.bigInt({ min: 1n, max: 10n ** 12n });
     fc.assert(
-      fc.property(positive, positive, positive, (whole, top, bottom) => {
-        expect(parseValue(`${whole} ${top}/${bottom}`)).toBe(
-          parseValue(`${whole * bottom + top}/${bottom}`),
-        );
-      }),
+      fc.property(
+        positive,
+        positive,
+        positive,
+        (whole, numerator, denominator) => {
+          expect(parseValue(`${whole} ${numerator}/${denominator}`)).toBe(
+            parseValue(`${whole * denominator + numerator}/${denominator}`),
+          );
+        },
+      ),
     );
   });
 

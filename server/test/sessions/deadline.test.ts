@@ -12,7 +12,7 @@ import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 
-const passDeadline = () => server.clock.advance(3 * HOUR_MS + 1);
+const advancePastDeadline = () => server.clock.advance(3 * HOUR_MS + 1);
 
 describe('the 3-hour deadline', () => {
   it('accepts an answer shortly before it', async () => {
@@ -25,7 +25,7 @@ describe('the 3-hour deadline', () => {
 
   it('refuses an answer before the automatic end has run', async () => {
     const { student, questionRun } = await createOpenQuestionRun(server);
-    passDeadline();
+    advancePastDeadline();
 
     const response = await submitResponse(student, questionRun, '25');
 
@@ -34,7 +34,7 @@ describe('the 3-hour deadline', () => {
 
   it('refuses a launch', async () => {
     const { teacher, session } = await createLiveSession(server);
-    passDeadline();
+    advancePastDeadline();
 
     const response = await teacher.post(
       `/sessions/${session.id}/question-runs`,
@@ -48,7 +48,7 @@ describe('the 3-hour deadline', () => {
     const { student, session } = await createOpenQuestionRun(server);
     const event = waitForEvent(await connectSocket(student), 'sessionEnded');
 
-    passDeadline();
+    advancePastDeadline();
 
     expect(await event).toMatchObject({ sessionId: session.id });
   });
@@ -66,7 +66,7 @@ describe('the 3-hour deadline', () => {
 
   it('lets the class start its next session', async () => {
     const { teacher, schoolClass } = await createLiveSession(server);
-    passDeadline();
+    advancePastDeadline();
 
     expect((await startSession(teacher, schoolClass)).state).toBe('live');
   });

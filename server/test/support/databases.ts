@@ -11,7 +11,7 @@ function getDatabaseUrl(name: string) {
   return url.href;
 }
 
-export async function runAdminStatement(statement: string) {
+async function runAdminStatement(statement: string) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {

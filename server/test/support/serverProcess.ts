@@ -62,5 +62,3 @@ export async function startServerProcess(
   );
   return { url: `http://127.0.0.1:${port}`, port, child, waitForLog, stop };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

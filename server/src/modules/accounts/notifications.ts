@@ -1,7 +1,8 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { classes, enrollments } from '../../db/schema/index.ts';
+import { isEnrolledStudent } from '../classes/access.ts';
 import {
   notifyClassChanged,
   notifyEnrollmentChanged,
@@ -18,9 +19,7 @@ export async function listMemberships(db: Database, userId: string) {
       .select({ classId: classes.id, teacherId: classes.teacherId })
       .from(enrollments)
       .innerJoin(classes, eq(classes.id, enrollments.classId))
-      .where(
-        and(eq(enrollments.studentId, userId), isNull(enrollments.removedAt)),
-      ),
+      .where(isEnrolledStudent(userId)),
   };
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.ts';
 import { idSchema } from '../../http/schemas.ts';
+import { enrollmentParamsSchema } from '../classes/schemas.ts';
 import { listPasswordResets, resetPassword } from './passwordReset.ts';
 import { issueSavedResetCode, issueTeacherResetCode } from './resetCodes.ts';
 import {
@@ -47,7 +48,7 @@ export const recoveryRoutes = [
     path: '/classes/:id/students/:studentId/reset-code',
     summary: 'Issue a reset code to a student who has allowed it',
     access: 'teacher',
-    params: z.object({ id: idSchema, studentId: idSchema }),
+    params: enrollmentParamsSchema,
     status: 201,
     response: resetCodeSchema,
     handle: ({ context, user, params }) =>

@@ -1,12 +1,12 @@
-import { and, eq, isNull } from 'drizzle-orm';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import { generateCode, normalizeCode } from '../../codes.ts';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import { classes, enrollments, resetCodes } from '../../db/schema/index.ts';
-import { ApiError, createNotFoundError } from '../../http/apiError.ts';
+import { resetCodes } from '../../db/schema/index.ts';
+import { ApiError } from '../../http/apiError.ts';
 import { hashSecret } from '../../http/authentication.ts';
 import { limits } from '../../limits.ts';
+import { getOwnedClass, requireEnrollment } from '../classes/access.ts';
 import { confirmPassword, lockConfirmedUser } from './passwordChange.ts';
 import { hasResetPermission } from './resetPermissions.ts';
 import { findUserByEmail, lockUser } from './users.ts';
@@ -79,21 +79,8 @@ export function issueTeacherResetCode(
   studentId: string,
 ) {
   return db.transaction(async tx => {
-    const [enrollment] = await tx
-      .select({ classId: enrollments.classId })
-      .from(enrollments)
-      .innerJoin(classes, eq(classes.id, enrollments.classId))
-      .where(
-        and(
-          eq(classes.id, classId),
-          eq(classes.teacherId, teacherId),
-          eq(enrollments.studentId, studentId),
-          isNull(enrollments.removedAt),
-        ),
-      );
-    if (!enrollment) {
-      throw createNotFoundError('student', studentId);
-    }
+    await getOwnedClass(tx, teacherId, classId);
+    await requireEnrollment(tx, { classId, studentId });
     await lockUser(tx, studentId);
     if (!(await hasResetPermission(tx, studentId, teacherId))) {
       throw new ApiError(

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
@@ -10,6 +10,7 @@ import {
   users,
 } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
+import { isEnrolledStudent } from '../classes/access.ts';
 import { lockUser } from './users.ts';
 
 function matchPermission(studentId: string, teacherId: string) {
@@ -37,12 +38,7 @@ export async function listResetPermissions(db: Database, studentId: string) {
       .select({ teacherId: classes.teacherId })
       .from(enrollments)
       .innerJoin(classes, eq(classes.id, enrollments.classId))
-      .where(
-        and(
-          eq(enrollments.studentId, studentId),
-          isNull(enrollments.removedAt),
-        ),
-      ),
+      .where(isEnrolledStudent(studentId)),
     db
       .select({ teacherId: resetPermissions.teacherId })
       .from(resetPermissions)

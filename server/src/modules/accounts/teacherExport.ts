@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { groupBy } from '../../collections.ts';
 import type { Database } from '../../db/database.ts';
 import {
   assessments,
@@ -12,6 +13,7 @@ import {
   standards,
   users,
 } from '../../db/schema/index.ts';
+import { rosterNameColumn } from '../classes/access.ts';
 
 async function listAssessments(db: Database, teacherId: string) {
   const isOwned = eq(assessments.ownerId, teacherId);
@@ -35,9 +37,13 @@ async function listAssessments(db: Database, teacherId: string) {
     .from(assessments)
     .where(isOwned)
     .orderBy(assessments.createdAt);
+  const questionsByAssessmentId = groupBy(
+    questionRows,
+    row => row.assessmentId,
+  );
   return assessmentRows.map(assessment => ({
     ...assessment,
-    questions: questionRows.filter(row => row.assessmentId === assessment.id),
+    questions: questionsByAssessmentId.get(assessment.id) ?? [],
   }));
 }
 
@@ -45,7 +51,7 @@ function listFlags(db: Database, teacherId: string) {
   return db
     .select({
       className: classes.name,
-      studentName: sql<string>`coalesce(${enrollments.rosterName}, ${users.displayName})`,
+      studentName: rosterNameColumn,
       note: flags.note,
       resolved: flags.resolved,
       createdAt: flags.createdAt,

@@ -1,7 +1,13 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
+import { groupBy, indexBy } from '../../collections.ts';
 import type { AppContext } from '../../context.ts';
 import { sessions } from '../../db/schema/index.ts';
-import { formatCursor, type Cursor } from '../../http/cursor.ts';
+import {
+  formatCursor,
+  isAfterCursor,
+  toPage,
+  type Cursor,
+} from '../../http/cursor.ts';
 import { getOwnedClass } from '../classes/access.ts';
 import {
   sessionAverages,
@@ -12,8 +18,6 @@ import {
 } from './aggregations.ts';
 import type { SessionFilter } from './inputSchemas.ts';
 import {
-  groupBy,
-  indexBy,
   listEndedSessions,
   rankRoster,
   selectEndedSessions,
@@ -83,26 +87,22 @@ export async function listClassSessions(
   cursor: Cursor | undefined,
 ) {
   await getOwnedClass(db, teacherId, classId);
-  const isAfterCursor = cursor
-    ? sql`(${sessions.startedAt}, ${sessions.id}) < (${cursor.instant}, ${cursor.id})`
-    : undefined;
   const rows = await selectEndedSessions(
     db,
-    and(eq(sessions.classId, classId), isAfterCursor),
+    and(
+      eq(sessions.classId, classId),
+      isAfterCursor(cursor, sessions.startedAt, sessions.id),
+    ),
   )
     .orderBy(desc(sessions.startedAt), desc(sessions.id))
     .limit(PAGE_SIZE + 1);
-  const page = rows.slice(0, PAGE_SIZE);
+  const { items, nextCursor } = toPage(rows, PAGE_SIZE, session =>
+    formatCursor(session.startedAt, session.id),
+  );
   const figures = await aggregateResults(
     db,
-    { viewer: 'teacher', classId, sessionIds: page.map(({ id }) => id) },
+    { viewer: 'teacher', classId, sessionIds: items.map(({ id }) => id) },
     { sessionAverages },
   );
-  const lastSession = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
-  return {
-    items: addAverages(page, figures.sessionAverages),
-    nextCursor: lastSession
-      ? formatCursor(lastSession.startedAt, lastSession.id)
-      : null,
-  };
+  return { items: addAverages(items, figures.sessionAverages), nextCursor };
 }

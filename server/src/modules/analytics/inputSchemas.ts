@@ -57,11 +57,6 @@ export const standardParamsSchema = z.object({
   standardId: idSchema,
 });
 
-export const studentParamsSchema = z.object({
-  id: idSchema,
-  studentId: idSchema,
-});
-
 export type SessionFilter = z.infer<typeof sessionFilterSchema>;
 export type ProgressQuery = z.infer<typeof progressQuerySchema>;
 export type CsvQuery = z.infer<typeof csvQuerySchema>;

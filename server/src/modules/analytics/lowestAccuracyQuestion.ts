@@ -1,4 +1,4 @@
-import { groupBy } from './queries.ts';
+import { groupBy } from '../../collections.ts';
 import type { QuestionResult } from './schemas.ts';
 
 function findMostCommonWrongAnswer({ id, tiles }: QuestionResult) {

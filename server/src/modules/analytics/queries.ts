@@ -1,7 +1,8 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { indexBy } from '../../collections.ts';
 import type { Database } from '../../db/database.ts';
 import { classes, flags, sessions } from '../../db/schema/index.ts';
-import { listEnrolledStudents } from '../sessions/roster.ts';
+import { listEnrolledStudents } from '../classes/roster.ts';
 import type { MasteryTotals, SessionScore } from './schemas.ts';
 
 export const EMPTY_MASTERY: MasteryTotals = {
@@ -21,20 +22,6 @@ export const EMPTY_SCORE: SessionScore = {
 export const startedAtColumn = sql`${sessions.startedAt}`.mapWith(
   sessions.createdAt,
 );
-
-export function indexBy<Item, Key>(items: Item[], getKey: (item: Item) => Key) {
-  return new Map(items.map(item => [getKey(item), item]));
-}
-
-export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item)) ?? [];
-    group.push(item);
-    groups.set(getKey(item), group);
-  }
-  return groups;
-}
 
 export function selectEndedSessions(db: Database, condition: SQL | undefined) {
   return db
@@ -61,7 +48,7 @@ export function listEndedSessions(db: Database, condition: SQL | undefined) {
 }
 
 /** The enrolled students, by name. */
-export async function listRoster(db: Database, classId: string) {
+export async function listRosterWithFlags(db: Database, classId: string) {
   const students = await listEnrolledStudents(db, classId);
   const openFlags = await db
     .select({ studentId: flags.studentId })
@@ -84,7 +71,7 @@ export async function rankRoster(
   const masteryByStudent = indexBy(masteries, mastery => mastery.studentId);
   const getRank = ({ masteryPct }: MasteryTotals) =>
     masteryPct ?? Number.MAX_SAFE_INTEGER;
-  return (await listRoster(db, classId))
+  return (await listRosterWithFlags(db, classId))
     .map(student => ({
       ...student,
       ...(masteryByStudent.get(student.studentId) ?? EMPTY_MASTERY),

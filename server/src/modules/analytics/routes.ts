@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { cursorSchema } from '../../http/cursor.ts';
 import { csvFileSchema, defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
+import { enrollmentParamsSchema } from '../classes/schemas.ts';
 import { getClassAnalytics, listClassSessions } from './classAnalytics.ts';
 import {
   exportGradebook,
@@ -14,7 +15,6 @@ import {
   progressQuerySchema,
   sessionFilterSchema,
   standardParamsSchema,
-  studentParamsSchema,
 } from './inputSchemas.ts';
 import {
   classAnalyticsSchema,
@@ -82,7 +82,7 @@ export const analyticsRoutes = [
     path: '/classes/:id/students/:studentId/analytics',
     summary: "Get an enrolled student's history in a class",
     access: 'teacher',
-    params: studentParamsSchema,
+    params: enrollmentParamsSchema,
     query: sessionFilterSchema,
     response: studentProfileSchema,
     handle: ({ context, user, params: { id, studentId }, query }) =>

@@ -18,7 +18,7 @@ export const percentageSchema = z
 
 const pointFields = { earnedPoints: z.int(), possiblePoints: z.int() };
 
-export const masteryTotalsSchema = z
+const masteryTotalsSchema = z
   .object({
     questionCount: z.int(),
     ...pointFields,

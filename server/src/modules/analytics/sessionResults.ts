@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { indexBy } from '../../collections.ts';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { questionRuns, responses } from '../../db/schema/index.ts';
@@ -12,7 +13,7 @@ import {
   unansweredResults,
 } from './aggregations.ts';
 import { findLowestAccuracyQuestion } from './lowestAccuracyQuestion.ts';
-import { EMPTY_SCORE, indexBy, listRoster } from './queries.ts';
+import { EMPTY_SCORE, listRosterWithFlags } from './queries.ts';
 import { aggregateResults } from './resultSet.ts';
 import type { QuestionResult, SessionResults } from './schemas.ts';
 
@@ -60,7 +61,7 @@ async function readSessionResults(
   sessionId: string,
 ): Promise<SessionResults> {
   const session = await getOwnSession(tx, teacherId, sessionId);
-  const roster = await listRoster(tx, session.classId);
+  const roster = await listRosterWithFlags(tx, session.classId);
   const questions = await listQuestionResults(
     tx,
     sessionId,

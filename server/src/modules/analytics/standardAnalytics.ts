@@ -1,4 +1,5 @@
 import { and, eq, ne, or } from 'drizzle-orm';
+import { indexBy } from '../../collections.ts';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { sessions, standards } from '../../db/schema/index.ts';
@@ -12,7 +13,7 @@ import {
   studentMastery,
 } from './aggregations.ts';
 import type { SessionFilter } from './inputSchemas.ts';
-import { indexBy, rankRoster, startedAtColumn } from './queries.ts';
+import { rankRoster, startedAtColumn } from './queries.ts';
 import {
   aggregateResults,
   matchSessions,

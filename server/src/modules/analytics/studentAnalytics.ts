@@ -1,4 +1,5 @@
 import { and, eq, gte } from 'drizzle-orm';
+import { indexBy } from '../../collections.ts';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import {
@@ -20,7 +21,7 @@ import {
   standardMastery,
 } from './aggregations.ts';
 import type { ProgressQuery, SessionFilter } from './inputSchemas.ts';
-import { EMPTY_SCORE, indexBy, listEndedSessions } from './queries.ts';
+import { EMPTY_SCORE, listEndedSessions } from './queries.ts';
 import {
   aggregateResults,
   matchSessions,

@@ -67,16 +67,16 @@ export async function archiveClass(
   teacherId: string,
   classId: string,
 ) {
-  await context.db.transaction(async transaction => {
-    await lockOwnedClass(transaction, teacherId, classId);
-    const sessionId = await findLiveSessionId(transaction, classId);
+  await context.db.transaction(async tx => {
+    await lockOwnedClass(tx, teacherId, classId);
+    const sessionId = await findLiveSessionId(tx, classId);
     if (sessionId) {
       throw new ApiError(
         'archiveBlockedBySession',
         `class ${classId} cannot be archived while session ${sessionId} is live`,
       );
     }
-    await transaction
+    await tx
       .update(classes)
       .set({ archived: true })
       .where(isOwnedClass(teacherId, classId));

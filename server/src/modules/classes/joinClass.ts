@@ -2,35 +2,30 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { classes, enrollments } from '../../db/schema/index.ts';
-import { ApiError } from '../../http/apiError.ts';
+import { ApiError, requireRow } from '../../http/apiError.ts';
 import { limits } from '../../limits.ts';
-import { isEnrolledIn, requireClass } from './access.ts';
+import { listEnrolledStudentIds, requireActiveClass } from './access.ts';
 import { recordEnrollmentGap } from './enrollmentGaps.ts';
 import { notifyEnrollmentChanged } from './notifications.ts';
 import { listStudentClasses } from './queries.ts';
 
 async function requireJoinable(
   db: Database,
-  { id, archived }: typeof classes.$inferSelect,
+  schoolClass: typeof classes.$inferSelect,
   studentId: string,
 ) {
-  if (archived) {
-    throw new ApiError('classArchived', `class ${id} is archived`);
-  }
-  const students = await db
-    .select({ id: enrollments.studentId })
-    .from(enrollments)
-    .where(isEnrolledIn(id));
-  if (students.some(student => student.id === studentId)) {
+  requireActiveClass(schoolClass);
+  const studentIds = await listEnrolledStudentIds(db, schoolClass.id);
+  if (studentIds.includes(studentId)) {
     throw new ApiError(
       'alreadyJoined',
-      `student ${studentId} is already enrolled in class ${id}`,
+      `student ${studentId} is already enrolled in class ${schoolClass.id}`,
     );
   }
-  if (students.length >= limits.maxStudentsPerClass) {
+  if (studentIds.length >= limits.maxStudentsPerClass) {
     throw new ApiError(
       'classFull',
-      `class ${id} has the maximum of ${limits.maxStudentsPerClass} students`,
+      `class ${schoolClass.id} has the maximum of ${limits.maxStudentsPerClass} students`,
     );
   }
 }
@@ -41,9 +36,9 @@ function enrollByCode(
   studentId: string,
   joinCode: string,
 ) {
-  return db.transaction(async transaction => {
+  return db.transaction(async tx => {
     // The lock serializes joins, so that concurrent ones cannot exceed the limit.
-    const [schoolClass] = await transaction
+    const [schoolClass] = await tx
       .select()
       .from(classes)
       .where(eq(classes.joinCode, joinCode))
@@ -51,12 +46,12 @@ function enrollByCode(
     if (!schoolClass) {
       return undefined;
     }
-    await requireJoinable(transaction, schoolClass, studentId);
+    await requireJoinable(tx, schoolClass, studentId);
     const key = { classId: schoolClass.id, studentId };
     const now = clock.now();
-    await recordEnrollmentGap(transaction, key, now);
+    await recordEnrollmentGap(tx, key, now);
     // A rejoin keeps `joinedAt`, which decides the questions that count toward past scores.
-    await transaction
+    await tx
       .insert(enrollments)
       .values({ ...key, joinedAt: now })
       .onConflictDoUpdate({
@@ -85,8 +80,9 @@ export async function joinClass(
     isEnrolled: true,
   });
   const studentClasses = await listStudentClasses(context.db, studentId);
-  return requireClass(
+  return requireRow(
     studentClasses.filter(({ id }) => id === schoolClass.id),
+    'class',
     schoolClass.id,
   );
 }

@@ -1,8 +1,7 @@
 import type { AppContext } from '../../context.ts';
-import { enrollments } from '../../db/schema/index.ts';
 import type { ServerEventPayload } from '../../realtime/events.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
-import { isEnrolledIn } from './access.ts';
+import { listEnrolledStudentIds } from './access.ts';
 
 /** Notifies the teacher's devices and the enrolled students. */
 export async function notifyClassChanged(
@@ -10,11 +9,7 @@ export async function notifyClassChanged(
   teacherId: string,
   classId: string,
 ) {
-  const students = await db
-    .select({ id: enrollments.studentId })
-    .from(enrollments)
-    .where(isEnrolledIn(classId));
-  const userIds = [teacherId, ...students.map(student => student.id)];
+  const userIds = [teacherId, ...(await listEnrolledStudentIds(db, classId))];
   publisher.publish(userIds.map(getUserRoom), 'classChanged', { classId });
 }
 

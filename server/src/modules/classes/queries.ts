@@ -4,11 +4,11 @@ import {
   countDistinct,
   eq,
   getTableColumns,
-  isNull,
   not,
   sql,
   type SQL,
 } from 'drizzle-orm';
+import { naturalCollator } from '../../collections.ts';
 import type { Database } from '../../db/database.ts';
 import {
   classes,
@@ -17,10 +17,9 @@ import {
   sessions,
   users,
 } from '../../db/schema/index.ts';
+import { requireRow } from '../../http/apiError.ts';
 import { getStudentClassAverages } from '../analytics/studentScores.ts';
-import { isEnrolledIn, isOwnedClass, requireClass } from './access.ts';
-
-export const naturalCollator = new Intl.Collator('en', { numeric: true });
+import { isEnrolledIn, isEnrolledStudent, isOwnedClass } from './access.ts';
 
 /** Joins an `enrollments` row to the student's unresolved `flags` in that class. */
 export const isOpenFlagOfEnrollment = and(
@@ -68,7 +67,7 @@ export async function getTeacherClass(
   classId: string,
 ) {
   const rows = await selectTeacherClasses(db, isOwnedClass(teacherId, classId));
-  return requireClass(rows, classId);
+  return requireRow(rows, 'class', classId);
 }
 
 export async function listStudentClasses(db: Database, studentId: string) {
@@ -81,9 +80,7 @@ export async function listStudentClasses(db: Database, studentId: string) {
     .from(enrollments)
     .innerJoin(classes, eq(classes.id, enrollments.classId))
     .leftJoin(users, eq(users.id, classes.teacherId))
-    .where(
-      and(eq(enrollments.studentId, studentId), isNull(enrollments.removedAt)),
-    )
+    .where(isEnrolledStudent(studentId))
     .orderBy(enrollments.joinedAt, classes.id);
   const averages = await getStudentClassAverages(db, studentId);
   return rows

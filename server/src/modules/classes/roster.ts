@@ -1,4 +1,5 @@
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { compareDisplayNames } from '../../collections.ts';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import {
@@ -17,11 +18,7 @@ import {
   type EnrollmentKey,
 } from './access.ts';
 import { notifyEnrollmentChanged } from './notifications.ts';
-import {
-  findLiveSessionId,
-  isOpenFlagOfEnrollment,
-  naturalCollator,
-} from './queries.ts';
+import { findLiveSessionId, isOpenFlagOfEnrollment } from './queries.ts';
 
 function selectStudents(
   db: Database,
@@ -58,9 +55,18 @@ export async function listRoster(
 ) {
   await getOwnedClass(db, teacherId, classId);
   const students = await selectStudents(db, teacherId, isEnrolledIn(classId));
-  return students.toSorted((first, second) =>
-    naturalCollator.compare(first.displayName, second.displayName),
-  );
+  return students.toSorted(compareDisplayNames);
+}
+
+/** By name, then by id, so that tiles keep their order between snapshots. */
+export async function listEnrolledStudents(db: Database, classId: string) {
+  const students = await db
+    .select({ id: users.id, displayName: rosterNameColumn })
+    .from(enrollments)
+    .innerJoin(users, eq(users.id, enrollments.studentId))
+    .where(isEnrolledIn(classId))
+    .orderBy(users.id);
+  return students.sort(compareDisplayNames);
 }
 
 export async function setRosterName(

@@ -1,12 +1,15 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { flags } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
-import { formatCursor } from '../../http/cursor.ts';
+import { formatCursor, isAfterCursor, toPage } from '../../http/cursor.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
-import { getOwnedClass, lockOwnedClass } from '../classes/access.ts';
-import { listEnrolledStudents } from '../sessions/roster.ts';
+import {
+  getOwnedClass,
+  listEnrolledStudentIds,
+  lockOwnedClass,
+} from '../classes/access.ts';
 import { selectFlags, selectOpenFlags } from './queries.ts';
 import type { FlagBatchInput, FlagQuery, FlagUpdate } from './schemas.ts';
 
@@ -24,8 +27,7 @@ export async function createFlags(
 ) {
   const { items, createdIds } = await db.transaction(async tx => {
     await lockOwnedClass(tx, teacherId, classId);
-    const students = await listEnrolledStudents(tx, classId);
-    const enrolledIds = students.map(({ id }) => id);
+    const enrolledIds = await listEnrolledStudentIds(tx, classId);
     const unknownId = studentIds.find(id => !enrolledIds.includes(id));
     if (unknownId) {
       throw createNotFoundError('student', unknownId);
@@ -110,14 +112,7 @@ export async function listFlags(
     eq(flags.classId, classId),
     studentId ? eq(flags.studentId, studentId) : undefined,
     resolved ? eq(flags.resolved, resolved === 'true') : undefined,
-    cursor
-      ? sql`(${flags.createdAt}, ${flags.id}) < (${cursor.instant}, ${cursor.id})`
-      : undefined,
+    isAfterCursor(cursor, flags.createdAt, flags.id),
   ).limit(PAGE_SIZE + 1);
-  const items = rows.slice(0, PAGE_SIZE);
-  const lastItem = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
-  return {
-    items,
-    nextCursor: lastItem ? formatCursor(lastItem.createdAt, lastItem.id) : null,
-  };
+  return toPage(rows, PAGE_SIZE, flag => formatCursor(flag.createdAt, flag.id));
 }

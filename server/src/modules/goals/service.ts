@@ -1,11 +1,17 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { indexBy } from '../../collections.ts';
 import type { AppContext } from '../../context.ts';
 import { getFirstRow, type Database } from '../../db/database.ts';
-import { goals, standards, users } from '../../db/schema/index.ts';
-import { ApiError, createNotFoundError } from '../../http/apiError.ts';
+import { goals, standards } from '../../db/schema/index.ts';
+import {
+  ApiError,
+  createInvalidFieldError,
+  createNotFoundError,
+} from '../../http/apiError.ts';
 import { limits } from '../../limits.ts';
+import { lockUser } from '../accounts/users.ts';
 import { standardMastery } from '../analytics/aggregations.ts';
-import { EMPTY_MASTERY, indexBy } from '../analytics/queries.ts';
+import { EMPTY_MASTERY } from '../analytics/queries.ts';
 import { aggregateResults } from '../analytics/resultSet.ts';
 import { isSelectableBy } from '../standards/access.ts';
 import type { GoalInput } from './schemas.ts';
@@ -78,10 +84,10 @@ async function requireVisibleStandard(
     (await db.$count(standards, isSelectable)) > 0 ||
     (await getMasteryByStandard(db, studentId)).has(standardId);
   if (!isVisible) {
-    throw new ApiError(
-      'invalidInput',
-      `standardId ${standardId} is neither a catalog standard nor a target on which the student was assessed`,
-      { fields: { standardId: { code: 'invalid' } } },
+    throw createInvalidFieldError(
+      'standardId',
+      { code: 'invalid' },
+      `${standardId} is neither a catalog standard nor a target on which the student was assessed`,
     );
   }
 }
@@ -94,11 +100,7 @@ export async function createGoal(
   await requireVisibleStandard(db, studentId, input.standardId);
   const { id } = await db.transaction(async tx => {
     // Serializes the student's inserts, so that concurrent ones cannot exceed the limit.
-    await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, studentId))
-      .for('no key update');
+    await lockUser(tx, studentId);
     const goalCount = await tx.$count(goals, eq(goals.studentId, studentId));
     if (goalCount >= limits.maxGoalsPerStudent) {
       throw new ApiError(

@@ -7,12 +7,8 @@ import { getNextUpdatedAt } from '../assessments/versions.ts';
 import { getOrg, requireOrgAdmin } from './queries.ts';
 
 /** Serializes changes of membership, so that nobody joins an org while its last member deletes it. */
-function lockOrg(transaction: Database, condition: SQL) {
-  return transaction
-    .select({ id: orgs.id })
-    .from(orgs)
-    .where(condition)
-    .for('update');
+function lockOrg(tx: Database, condition: SQL) {
+  return tx.select({ id: orgs.id }).from(orgs).where(condition).for('update');
 }
 
 /** Returns undefined if no org has `inviteCode`. */
@@ -21,12 +17,12 @@ function addMemberByCode(
   teacherId: string,
   inviteCode: string,
 ) {
-  return db.transaction(async transaction => {
-    const [org] = await lockOrg(transaction, eq(orgs.inviteCode, inviteCode));
+  return db.transaction(async tx => {
+    const [org] = await lockOrg(tx, eq(orgs.inviteCode, inviteCode));
     if (!org) {
       return undefined;
     }
-    const insertedRows = await transaction
+    const insertedRows = await tx
       .insert(orgMembers)
       .values({ orgId: org.id, userId: teacherId, joinedAt: clock.now() })
       .onConflictDoNothing()
@@ -37,7 +33,7 @@ function addMemberByCode(
         `user ${teacherId} is already a member of org ${org.id}`,
       );
     }
-    return getOrg(transaction, teacherId, org.id);
+    return getOrg(tx, teacherId, org.id);
   });
 }
 
@@ -76,13 +72,13 @@ export function removeMember(
     eq(orgMembers.orgId, orgId),
     eq(orgMembers.userId, userId),
   );
-  return db.transaction(async transaction => {
-    await lockOrg(transaction, eq(orgs.id, orgId));
+  return db.transaction(async tx => {
+    await lockOrg(tx, eq(orgs.id, orgId));
     if (userId !== teacherId) {
-      await requireOrgAdmin(transaction, teacherId, orgId);
+      await requireOrgAdmin(tx, teacherId, orgId);
     }
     // Waits for a concurrent share with this org, so that the update below includes it.
-    const [member] = await transaction
+    const [member] = await tx
       .select()
       .from(orgMembers)
       .where(isMembership)
@@ -90,7 +86,7 @@ export function removeMember(
     if (!member) {
       throw createNotFoundError('member', userId);
     }
-    await transaction
+    await tx
       .update(assessments)
       .set({
         shareScope: 'private',
@@ -100,7 +96,7 @@ export function removeMember(
       .where(
         and(eq(assessments.shareOrgId, orgId), eq(assessments.ownerId, userId)),
       );
-    await transaction.delete(orgMembers).where(isMembership);
-    await deleteEmptyOrgs(transaction, [orgId]);
+    await tx.delete(orgMembers).where(isMembership);
+    await deleteEmptyOrgs(tx, [orgId]);
   });
 }

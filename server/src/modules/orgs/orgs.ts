@@ -19,17 +19,17 @@ export function createOrg(
 ) {
   const now = clock.now();
   return writeUniqueCode(INVITE_CODE, inviteCode =>
-    db.transaction(async transaction => {
+    db.transaction(async tx => {
       const { id: orgId } = getFirstRow(
-        await transaction
+        await tx
           .insert(orgs)
           .values({ ...request, inviteCode, createdAt: now })
           .returning({ id: orgs.id }),
       );
-      await transaction
+      await tx
         .insert(orgMembers)
         .values({ orgId, userId: teacherId, joinedAt: now });
-      return getOrg(transaction, teacherId, orgId);
+      return getOrg(tx, teacherId, orgId);
     }),
   );
 }

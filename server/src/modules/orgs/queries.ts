@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.ts';
 import { assessments, orgMembers, orgs, users } from '../../db/schema/index.ts';
 import { ApiError, createNotFoundError } from '../../http/apiError.ts';
+import { toPage } from '../../http/cursor.ts';
 
 const MEMBER_PAGE_SIZE = 100;
 
@@ -78,10 +79,5 @@ export async function listMembers(
     )
     .orderBy(orgMembers.joinSequence)
     .limit(MEMBER_PAGE_SIZE + 1);
-  const items = rows.slice(0, MEMBER_PAGE_SIZE);
-  const hasNextPage = rows.length > MEMBER_PAGE_SIZE;
-  return {
-    items,
-    nextCursor: hasNextPage ? String(items.at(-1)?.joinSequence) : null,
-  };
+  return toPage(rows, MEMBER_PAGE_SIZE, member => String(member.joinSequence));
 }

@@ -1,7 +1,7 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { assessments, orgMembers, orgs } from '../../db/schema/index.ts';
-import { ApiError } from '../../http/apiError.ts';
+import { createInvalidFieldError } from '../../http/apiError.ts';
 
 type Sharing = Pick<
   typeof assessments.$inferSelect,
@@ -27,9 +27,7 @@ export function isAssessmentVisibleTo(teacherId: string) {
 }
 
 function createShareOrgError(code: 'required' | 'invalid', message: string) {
-  return new ApiError('invalidInput', `shareOrgId: ${message}`, {
-    fields: { shareOrgId: { code } },
-  });
+  return createInvalidFieldError('shareOrgId', { code }, message);
 }
 
 /**
@@ -37,7 +35,7 @@ function createShareOrgError(code: 'required' | 'invalid', message: string) {
  * locking the assessment: ending a membership takes its locks in that order.
  */
 export async function requireShareOrg(
-  transaction: Database,
+  tx: Database,
   ownerId: string,
   { shareScope, shareOrgId }: Sharing,
 ) {
@@ -56,7 +54,7 @@ export async function requireShareOrg(
       `is required for shareScope ${shareScope}`,
     );
   }
-  const [membership] = await transaction
+  const [membership] = await tx
     .select({ orgId: orgMembers.orgId })
     .from(orgMembers)
     .innerJoin(orgs, eq(orgs.id, orgMembers.orgId))

@@ -15,7 +15,7 @@ interface AnswerTarget extends ScoringRules {
 }
 
 /** `questionRunId` is null when the run is missing or the user never joined its class. */
-export type Submission = {
+type Submission = {
   tokenHash: string;
   userId: string;
   role: Role;

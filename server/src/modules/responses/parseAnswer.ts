@@ -1,30 +1,29 @@
-import { ApiError, type FieldError } from '../../http/apiError.ts';
+import { createInvalidFieldError } from '../../http/apiError.ts';
 import { limits } from '../../limits.ts';
 import { normalizeAnswer, type AnswerFormat } from '../scoring/index.ts';
 
-/** Returns the normalized form of `answer`, or throws `invalidInput` for `fieldName`. */
+/**
+ * Returns the normalized form of `answer`, or throws `invalidInput` for
+ * `fieldName`. The message omits the value, which may be a student's answer.
+ */
 export function parseAnswer(
   format: AnswerFormat,
   answer: string,
   fieldName: string,
 ) {
-  // The message omits the value, which may be a student's answer.
-  const createError = (fieldError: FieldError, reason: string) =>
-    new ApiError('invalidInput', `${fieldName} ${reason}`, {
-      fields: { [fieldName]: fieldError },
-    });
-
   const isNumeric = format.type === 'numeric';
   const limit = limits.numericAnswerMaxLength;
   if (isNumeric && answer.length > limit) {
-    throw createError(
+    throw createInvalidFieldError(
+      fieldName,
       { code: 'tooLong', limit },
       `has ${answer.length} characters; the maximum is ${limit}`,
     );
   }
   const normalizedAnswer = normalizeAnswer(format, answer);
   if (normalizedAnswer === null) {
-    throw createError(
+    throw createInvalidFieldError(
+      fieldName,
       { code: isNumeric ? 'invalidNumber' : 'invalid' },
       `is not valid for a question of type ${format.type}`,
     );

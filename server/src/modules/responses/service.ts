@@ -6,9 +6,9 @@ import {
 } from '../../http/authentication.ts';
 import { createRateLimitError } from '../../http/rateLimiters.ts';
 import { getTeacherRoom, getUserRoom } from '../../realtime/rooms.ts';
+import { createRemovedError } from '../classes/access.ts';
 import { scoreAnswer } from '../scoring/index.ts';
 import { isPastDeadline } from '../sessions/deadline.ts';
-import { createRemovedError } from '../sessions/roster.ts';
 import { parseAnswer } from './parseAnswer.ts';
 import type { Tile } from './schemas.ts';
 import { createTile } from './tiles.ts';

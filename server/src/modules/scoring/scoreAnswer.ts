@@ -2,7 +2,7 @@ import { normalizeAnswer } from './normalizeAnswer.ts';
 import { parseNumber } from './parseNumber.ts';
 import type { AnswerResult, ScoringRules } from './types.ts';
 
-/** A question without a key becomes scored once an answer is marked correct. */
+/** A question without `correctAnswer` becomes scored once an answer is marked correct. */
 export function isQuestionScored(rules: ScoringRules): boolean {
   return (
     rules.correctAnswer !== null ||
@@ -10,27 +10,36 @@ export function isQuestionScored(rules: ScoringRules): boolean {
   );
 }
 
-function listKeys({ correctAnswer, acceptedAnswers }: ScoringRules): string[] {
+function listExpectedAnswers({
+  correctAnswer,
+  acceptedAnswers,
+}: ScoringRules): string[] {
   return correctAnswer === null ? [] : [correctAnswer, ...acceptedAnswers];
 }
 
-function isWithinTolerance(answer: string, key: string, tolerance: string) {
-  const [answerValue, keyValue, toleranceValue] = [answer, key, tolerance].map(
-    text => parseNumber(text)?.value,
-  );
-  if (!answerValue || !keyValue || !toleranceValue) {
+function isWithinTolerance(
+  answer: string,
+  expected: string,
+  tolerance: string,
+) {
+  const [answerValue, expectedValue, toleranceValue] = [
+    answer,
+    expected,
+    tolerance,
+  ].map(text => parseNumber(text)?.value);
+  if (!answerValue || !expectedValue || !toleranceValue) {
     throw new Error(
-      `answer, key ("${key}") and tolerance ("${tolerance}") must be numbers`,
+      `answer, expected ("${expected}") and tolerance ("${tolerance}") must be numbers`,
     );
   }
-  return answerValue.sub(keyValue).abs().lte(toleranceValue);
+  return answerValue.sub(expectedValue).abs().lte(toleranceValue);
 }
 
-function matchesKey(rules: ScoringRules, normalizedAnswer: string) {
-  return listKeys(rules).some(key =>
+function matchesExpectedAnswer(rules: ScoringRules, normalizedAnswer: string) {
+  return listExpectedAnswers(rules).some(expected =>
     rules.type === 'numeric' && !rules.requiresExactForm
-      ? isWithinTolerance(normalizedAnswer, key, rules.tolerance ?? '0')
-      : normalizeAnswer(rules, key) === normalizedAnswer,
+      ? isWithinTolerance(normalizedAnswer, expected, rules.tolerance ?? '0')
+      : normalizeAnswer(rules, expected) === normalizedAnswer,
   );
 }
 
@@ -50,20 +59,26 @@ export function scoreAnswer(
   }
   const isCorrect =
     findOverride(rules, normalizedAnswer)?.isCorrect ??
-    matchesKey(rules, normalizedAnswer);
+    matchesExpectedAnswer(rules, normalizedAnswer);
   return { isCorrect, score: isCorrect ? rules.points : 0 };
 }
 
-/** The answers to display as correct after overrides, with the key first. */
+/** The answers to display as correct after overrides, with `correctAnswer` first. */
 export function listCorrectAnswers(rules: ScoringRules): string[] {
-  const keys = listKeys(rules);
-  const normalizedKeys = keys.map(key => normalizeAnswer(rules, key));
-  const validKeys = keys.filter(
-    key => findOverride(rules, normalizeAnswer(rules, key))?.isCorrect ?? true,
+  const expectedAnswers = listExpectedAnswers(rules);
+  const normalizedExpectedAnswers = expectedAnswers.map(expected =>
+    normalizeAnswer(rules, expected),
+  );
+  const validAnswers = expectedAnswers.filter(
+    expected =>
+      findOverride(rules, normalizeAnswer(rules, expected))?.isCorrect ?? true,
   );
   const overriddenAnswers = rules.scoreOverrides
     .filter(override => override.isCorrect)
-    .filter(override => !normalizedKeys.includes(override.normalizedAnswer))
+    .filter(
+      override =>
+        !normalizedExpectedAnswers.includes(override.normalizedAnswer),
+    )
     .map(override => override.answer);
-  return [...validKeys, ...overriddenAnswers];
+  return [...validAnswers, ...overriddenAnswers];
 }

@@ -4,7 +4,7 @@ export interface AnswerFormat {
   requiresExactForm: boolean;
 }
 
-/** A teacher's verdict on one distinct answer. It takes precedence over the key. */
+/** A teacher's verdict on one distinct answer. It takes precedence over `correctAnswer`. */
 export interface ScoreOverride {
   normalizedAnswer: string;
   /** One spelling of `normalizedAnswer`, for display. */

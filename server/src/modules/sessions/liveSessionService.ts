@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { getFirstRow, type Database } from '../../db/database.ts';
 import {
@@ -10,7 +10,7 @@ import {
   sessions,
 } from '../../db/schema/index.ts';
 import type { AuthenticatedUser } from '../../http/authentication.ts';
-import { isEnrolledIn } from '../classes/access.ts';
+import { isEnrolledIn, isEnrolledStudent } from '../classes/access.ts';
 import { getEarliestLiveStart } from './deadline.ts';
 import { selectSessions, type SessionRow } from './queries.ts';
 
@@ -22,9 +22,7 @@ function isClassMember(db: Database, user: AuthenticatedUser) {
   const enrolledClassIds = db
     .select({ id: enrollments.classId })
     .from(enrollments)
-    .where(
-      and(eq(enrollments.studentId, user.id), isNull(enrollments.removedAt)),
-    );
+    .where(isEnrolledStudent(user.id));
   return inArray(classes.id, enrolledClassIds);
 }
 

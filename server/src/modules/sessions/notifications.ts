@@ -1,8 +1,8 @@
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
+import { listEnrolledStudentIds } from '../classes/access.ts';
 import type { SessionRow } from './queries.ts';
-import { listEnrolledStudents } from './roster.ts';
 
 type ClassEventName =
   'sessionStarted' | 'sessionEnded' | 'sessionUpdated' | 'sessionDeleted';
@@ -17,8 +17,7 @@ export async function prepareClassEvent(
   { id: sessionId, classId, teacherId }: SessionRow,
   name: ClassEventName,
 ) {
-  const students = await listEnrolledStudents(tx, classId);
-  const userIds = [teacherId, ...students.map(student => student.id)];
+  const userIds = [teacherId, ...(await listEnrolledStudentIds(tx, classId))];
   // The user rooms hold every socket of the session room as well.
   const rooms = userIds.filter(id => id !== null).map(getUserRoom);
   return () => publisher.publish(rooms, name, { sessionId, classId });

@@ -6,7 +6,7 @@ import {
   sessionQuestions,
   sessions,
 } from '../../db/schema/index.ts';
-import { ApiError, createNotFoundError } from '../../http/apiError.ts';
+import { ApiError, requireRow } from '../../http/apiError.ts';
 import { isPastDeadline } from './deadline.ts';
 
 export function selectSessions(db: Database, condition: SQL | undefined) {
@@ -37,20 +37,13 @@ export function lockSessions(tx: Database, condition: SQL | undefined) {
 const isOwnSession = (teacherId: string, sessionId: string) =>
   and(eq(sessions.id, sessionId), eq(classes.teacherId, teacherId));
 
-function getFoundRow<Row>([row]: Row[], resourceName: string, id: string) {
-  if (!row) {
-    throw createNotFoundError(resourceName, id);
-  }
-  return row;
-}
-
 export async function getOwnSession(
   db: Database,
   teacherId: string,
   sessionId: string,
 ) {
   const rows = await selectSessions(db, isOwnSession(teacherId, sessionId));
-  return getFoundRow(rows, 'session', sessionId);
+  return requireRow(rows, 'session', sessionId);
 }
 
 export async function lockOwnSession(
@@ -59,7 +52,7 @@ export async function lockOwnSession(
   sessionId: string,
 ) {
   const rows = await lockSessions(tx, isOwnSession(teacherId, sessionId));
-  return getFoundRow(rows, 'session', sessionId);
+  return requireRow(rows, 'session', sessionId);
 }
 
 function lockParentSession(
@@ -84,12 +77,12 @@ export async function lockOwnQuestionRun(
   id: string,
 ) {
   const sessionRows = await lockParentSession(tx, teacherId, questionRuns, id);
-  const session = getFoundRow(sessionRows, 'question run', id);
+  const session = requireRow(sessionRows, 'question run', id);
   const rows = await tx
     .select()
     .from(questionRuns)
     .where(eq(questionRuns.id, id));
-  return { session, questionRun: getFoundRow(rows, 'question run', id) };
+  return { session, questionRun: requireRow(rows, 'question run', id) };
 }
 
 export async function lockOwnQuestion(
@@ -103,12 +96,12 @@ export async function lockOwnQuestion(
     sessionQuestions,
     id,
   );
-  const session = getFoundRow(sessionRows, 'session question', id);
+  const session = requireRow(sessionRows, 'session question', id);
   const rows = await tx
     .select()
     .from(sessionQuestions)
     .where(eq(sessionQuestions.id, id));
-  return { session, question: getFoundRow(rows, 'session question', id) };
+  return { session, question: requireRow(rows, 'session question', id) };
 }
 
 /** Oldest first. */

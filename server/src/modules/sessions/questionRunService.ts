@@ -2,7 +2,10 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { getFirstRow } from '../../db/database.ts';
 import { questionRuns, sessionQuestions } from '../../db/schema/index.ts';
-import { ApiError, createNotFoundError } from '../../http/apiError.ts';
+import {
+  createInvalidFieldError,
+  createNotFoundError,
+} from '../../http/apiError.ts';
 import {
   findLatestRun,
   listQuestionRuns,
@@ -15,10 +18,10 @@ import { closeRuns, openRuns, publishRunChanges } from './runTransitions.ts';
 
 function requireLaunchableCount(session: SessionRow, questionCount: number) {
   if (session.launchMode === 'sequential' && questionCount > 1) {
-    throw new ApiError(
-      'invalidInput',
-      `questionIds has ${questionCount} items; the maximum is 1 when launchMode is sequential`,
-      { fields: { questionIds: { code: 'tooManyItems', limit: 1 } } },
+    throw createInvalidFieldError(
+      'questionIds',
+      { code: 'tooManyItems', limit: 1 },
+      `has ${questionCount} items; the maximum is 1 when launchMode is sequential`,
     );
   }
 }

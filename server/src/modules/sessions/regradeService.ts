@@ -114,18 +114,21 @@ async function regradeQuestion(
   return result;
 }
 
-function changeKey(question: SessionQuestionRow, correct: string | null) {
+function changeCorrectAnswer(
+  question: SessionQuestionRow,
+  correct: string | null,
+) {
   if (correct === null) {
     return { ...question, correctAnswer: question.originalCorrectAnswer };
   }
-  const normalizedKey = parseAnswer(question, correct, 'correct');
+  const normalizedAnswer = parseAnswer(question, correct, 'correct');
   return {
     ...question,
     correctAnswer: correct,
-    // An earlier "wrong" on the same answer would hide the new key.
+    // An earlier "wrong" on the same answer would hide the new correct answer.
     scoreOverrides: question.scoreOverrides.filter(
       override =>
-        override.isCorrect || override.normalizedAnswer !== normalizedKey,
+        override.isCorrect || override.normalizedAnswer !== normalizedAnswer,
     ),
   };
 }
@@ -137,7 +140,9 @@ export function updateSessionQuestion(
   { correct, isExcluded }: SessionQuestionUpdate,
 ) {
   return regradeQuestion(context, teacherId, questionId, question => ({
-    ...(correct === undefined ? question : changeKey(question, correct)),
+    ...(correct === undefined
+      ? question
+      : changeCorrectAnswer(question, correct)),
     isExcluded: isExcluded ?? question.isExcluded,
   }));
 }

@@ -13,7 +13,7 @@ import {
 
 // `closeRuns` and `openRuns` expect the caller to hold the session's lock.
 
-export interface RunChanges {
+interface RunChanges {
   closedRuns?: QuestionRunRow[];
   openedRuns?: QuestionRunRow[];
 }

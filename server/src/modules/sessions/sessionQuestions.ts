@@ -83,7 +83,7 @@ export async function copyQuestions(
   }
   await tx.insert(sessionQuestions).values(
     sources.map(({ id, ...content }, position) => {
-      // A poll may still hold the keys that were typed under another format.
+      // A poll may still hold the correct answers that were typed under another format.
       const correctAnswer = isPoll ? null : content.correctAnswer;
       return {
         ...content,

@@ -7,7 +7,7 @@ import {
   sessions,
 } from '../../db/schema/index.ts';
 import { ApiError, createNotFoundError } from '../../http/apiError.ts';
-import { lockOwnedClass } from '../classes/access.ts';
+import { lockOwnedClass, requireActiveClass } from '../classes/access.ts';
 import { findLiveSessionId } from '../classes/queries.ts';
 import { endLiveSession, endOverdueSessions } from './endService.ts';
 import type { SessionInput } from './inputSchemas.ts';
@@ -24,10 +24,7 @@ async function getSession(db: Database, teacherId: string, sessionId: string) {
 
 /** The lock orders starts within the class, and makes archiving it wait. */
 async function lockActiveClass(tx: Database, teacherId: string, id: string) {
-  const { archived } = await lockOwnedClass(tx, teacherId, id);
-  if (archived) {
-    throw new ApiError('classArchived', `class ${id} is archived`);
-  }
+  requireActiveClass(await lockOwnedClass(tx, teacherId, id));
 }
 
 /** The lock makes an edit or a deletion of the assessment wait. */

@@ -3,10 +3,10 @@ import type { AppContext } from '../../context.ts';
 import { sessions } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
 import { getStudentSessionScore } from '../analytics/studentScores.ts';
+import { createRemovedError } from '../classes/access.ts';
 import { listCorrectAnswers } from '../scoring/index.ts';
 import { isPastDeadline } from './deadline.ts';
 import { endOverdueSessions } from './endService.ts';
-import { createRemovedError } from './roster.ts';
 import type { SnapshotRow } from './studentSnapshotQuery.ts';
 
 /** `rows` are the runs of one question, oldest first. Returns undefined before its launch. */

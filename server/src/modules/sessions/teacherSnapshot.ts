@@ -2,12 +2,12 @@ import { eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { responses, sessions } from '../../db/schema/index.ts';
+import { listEnrolledStudents } from '../classes/roster.ts';
 import { selectOpenFlags } from '../flags/queries.ts';
 import { countTiles, createTile } from '../responses/tiles.ts';
 import { endOverdueSessions } from './endService.ts';
 import { listConnectedStudentIds } from './presence.ts';
 import { getOwnSession, listQuestionRuns } from './queries.ts';
-import { listEnrolledStudents } from './roster.ts';
 import { listSessionQuestions } from './sessionQuestions.ts';
 
 async function listRunsWithTiles(

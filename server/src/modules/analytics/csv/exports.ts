@@ -1,10 +1,14 @@
+import {
+  compareDisplayNames,
+  indexBy,
+  naturalCollator,
+} from '../../../collections.ts';
 import type { AppContext } from '../../../context.ts';
 import { getOwnedClass } from '../../classes/access.ts';
-import { naturalCollator } from '../../classes/queries.ts';
 import { sessionScores } from '../aggregations.ts';
 import { getClassAnalytics } from '../classAnalytics.ts';
 import type { CsvQuery, SessionFilter } from '../inputSchemas.ts';
-import { indexBy, listEndedSessions, listRoster } from '../queries.ts';
+import { listEndedSessions, listRosterWithFlags } from '../queries.ts';
 import {
   aggregateResults,
   matchSessions,
@@ -101,7 +105,7 @@ export async function exportGradebook(
       ({ startedAt, title }) => `${formatDate(startedAt)} ${title}`,
     ),
   ];
-  const roster = await listRoster(db, classId);
+  const roster = await listRosterWithFlags(db, classId);
   const rows = roster.map(({ studentId, displayName }) => {
     const percents = sessions.map(
       ({ id }) => scoreByKey.get(`${id} ${studentId}`)?.scorePct ?? null,
@@ -131,21 +135,17 @@ export async function exportMastery(
     labels.overallMastery,
     ...standards.map(standard => `${standard.code} (%)`),
   ];
-  const rows = analytics.students
-    .toSorted((first, second) =>
-      naturalCollator.compare(first.displayName, second.displayName),
-    )
-    .map(student => {
-      const cells = indexBy(student.standards, cell => cell.standardId);
-      return [
-        student.displayName,
-        student.masteryPct ?? labels.notEnoughData,
-        ...standards.map(
-          ({ standardId }) =>
-            cells.get(standardId)?.masteryPct ?? labels.notEnoughData,
-        ),
-      ];
-    });
+  const rows = analytics.students.toSorted(compareDisplayNames).map(student => {
+    const cells = indexBy(student.standards, cell => cell.standardId);
+    return [
+      student.displayName,
+      student.masteryPct ?? labels.notEnoughData,
+      ...standards.map(
+        ({ standardId }) =>
+          cells.get(standardId)?.masteryPct ?? labels.notEnoughData,
+      ),
+    ];
+  });
   const name = `${analytics.className} ${labels.mastery}`;
   return createCsvFile(name, [header, ...rows]);
 }
