@@ -10,15 +10,16 @@ import { getApiUrl } from './apiUrl';
 import { haptics } from './haptics';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNetworkStatus } from './networkStatus';
-import { secureStorage } from './secureStorage';
+import { createSecureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 
 export function createNativeServices(): AppServices {
   const apiUrl = getApiUrl();
+  const storage = createAsyncStorage('bellslip');
   return {
     apiUrl,
-    secureStorage,
-    storage: createAsyncStorage('bellslip'),
+    secureStorage: createSecureStorage(storage),
+    storage,
     networkStatus: createNetworkStatus(apiUrl),
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     setColorScheme: scheme =>

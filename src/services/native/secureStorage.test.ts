@@ -1,4 +1,5 @@
-import { secureStorage } from './secureStorage';
+import { createFakeStorage } from '../../../dev/fakes/storage';
+import { createSecureStorage } from './secureStorage';
 
 jest.mock('react-native-keychain', () => {
   const passwords = new Map();
@@ -13,6 +14,8 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
+const secureStorage = createSecureStorage(createFakeStorage({}));
+
 it('reads the value that it wrote', async () => {
   await secureStorage.write('session');
 
@@ -25,4 +28,12 @@ it('reads null after clear', async () => {
   await secureStorage.clear();
 
   expect(await secureStorage.read()).toBeNull();
+});
+
+it('ignores the entry of an earlier installation', async () => {
+  await secureStorage.write('session');
+
+  const reinstalledStorage = createSecureStorage(createFakeStorage({}));
+
+  expect(await reinstalledStorage.read()).toBeNull();
 });
