@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { getErrorText } from '../../i18n/errorText';
 import { useIsOnline } from '../../store/connectionStore';
 import { radius, sizes, spacing, useTheme, type Tone } from '../../theme';
@@ -23,6 +24,8 @@ export function Notice({
   const { colors } = useTheme();
   const { soft, text } =
     tone === 'hero' ? { soft: colors.hero, text: colors.onHero } : colors[tone];
+  useErrorAnnouncement(tone === 'wrong' ? message : undefined);
+
   return (
     <Row
       accessible

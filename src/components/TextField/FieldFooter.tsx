@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { spacing, useTheme } from '../../theme';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -17,6 +18,8 @@ export function FieldFooter({
   characterLimit,
 }: FieldFooterProps) {
   const { colors } = useTheme();
+  useErrorAnnouncement(error);
+
   if (!error && !hint && characterLimit === undefined) {
     return null;
   }
