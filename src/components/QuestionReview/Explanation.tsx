@@ -1,18 +1,14 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from '../../theme';
-import { Column, Row } from '../Stack';
+import { Column } from '../Stack';
 import { Text } from '../Text';
+import { TipHeading } from '../TipHeading';
 
 export function Explanation({ text }: { text: string }) {
   const { t } = useTranslation('answer');
-  const { colors } = useTheme();
+
   return (
     <Column gap="xs">
-      <Row gap="sm">
-        <Lightbulb size={18} color={colors.text} />
-        <Text variant="bodyStrong">{t('result.explanation')}</Text>
-      </Row>
+      <TipHeading title={t('result.explanation')} />
       <Text isSecondary>{text}</Text>
     </Column>
   );

@@ -1,13 +1,11 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { TipHeading } from '../../../components/TipHeading';
 import { formatPercent } from '../../../i18n/format';
 import type { Schemas } from '../../../services/api';
-import { useTheme } from '../../../theme';
 import { getSuggestedTargetPct } from '../../../utils/goals';
 
 interface SuggestionCardProps {
@@ -17,15 +15,10 @@ interface SuggestionCardProps {
 
 export function SuggestionCard({ skill, onPress }: SuggestionCardProps) {
   const { t } = useTranslation('goals');
-  const { colors } = useTheme();
+
   return (
     <Card variant="accentSoft">
-      <Row gap="sm">
-        <Lightbulb size={19} color={colors.text} />
-        <Text variant="bodyStrong" role="heading">
-          {t('suggestion.title')}
-        </Text>
-      </Row>
+      <TipHeading title={t('suggestion.title')} />
       <Text>
         {t('suggestion.message', {
           description: skill.description,
