@@ -19,6 +19,10 @@ module.exports = {
     '@shopify/flash-list/jestSetup.js',
   ],
   setupFilesAfterEnv: ['./dev/testing/setUpJest.js'],
+  // Metro bundles this package from its source.
+  moduleNameMapper: {
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,

@@ -44,18 +44,24 @@ function setVisibility(page: Page, value: 'hidden' | 'visible') {
   }, value);
 }
 
-test('stores one response for a double tap, and resumes after a restart', async ({
-  openDevice,
-}) => {
-  const { page, teacher, session, questionRun } = await typeAnswer(openDevice);
+test('stores one response for a double tap', async ({ openDevice }) => {
+  const { page, questionRun } = await typeAnswer(openDevice);
+
   await getSubmitButton(page).dblclick();
+
   await expect(getHeading(page, 'Submitted')).toBeVisible();
+  expect(await listStoredAnswers(questionRun)).toEqual(['unit rate']);
+});
+
+test('resumes a session after a restart', async ({ openDevice }) => {
+  const { page, teacher, session } = await typeAnswer(openDevice);
+  await getSubmitButton(page).click();
+  await getHeading(page, 'Submitted').waitFor();
 
   await page.reload();
   await pressLiveBanner(page);
 
   await expect(page.getByText('You answered unit rate')).toBeVisible();
-  expect(await listStoredAnswers(questionRun)).toEqual(['unit rate']);
   await openQuestion(teacher, session, 1);
   await expect(getHeading(page, numericQuestion.prompt)).toBeVisible();
 });

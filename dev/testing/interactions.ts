@@ -5,3 +5,7 @@ export async function pressButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });
   await userEvent.press(buttons.reduce((_previous, button) => button));
 }
+
+export async function pressTab(name: string) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}

@@ -18,6 +18,7 @@ const servers: FakeServer[] = [];
 afterEach(async () => {
   cleanup();
   await Promise.all(servers.splice(0).map(server => server.close()));
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
 });
 
 /** Renders the whole app against a fake server and device. Signed in, it resolves once the socket connects. */
@@ -27,6 +28,10 @@ export async function renderApp({
   responses = {},
   languageTags,
 }: RenderAppOptions = {}) {
+  // Responses, socket events and timers arrive in real time, which `act` cannot wrap.
+  // Testing Library still runs its own renders and events inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
   const server = await startFakeServer();
   servers.push(server);
   server.respond(responses);

@@ -5,7 +5,7 @@ export {
   generateCredentials,
   type Account,
 } from './accounts';
-export { createApiClient, queryDatabase } from './api';
+export { queryDatabase } from './api';
 export { capture } from './capture';
 export type { Device } from './device';
 export { test } from './fixtures';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** Signed in, the socket decides. Signed out, the device's network status does. */
-export const useConnectionStore = create(() => ({ isOnline: true }));
+const useConnectionStore = create(() => ({ isOnline: true }));
 
 export function setIsOnline(isOnline: boolean) {
   useConnectionStore.setState({ isOnline });

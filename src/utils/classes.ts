@@ -1,7 +1,7 @@
 import { i18next } from '../i18n';
 
 /** "3" and "4B" become "Period 3" and "Period 4B"; words such as "Block A" stay as typed. */
-export function formatPeriod(period: string): string {
+function formatPeriod(period: string): string {
   return /^(\d{1,2}[a-z]?|[a-z])$/i.test(period)
     ? i18next.t('classes:periodNumber', { period })
     : period;

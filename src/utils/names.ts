@@ -3,7 +3,7 @@ export function splitName(displayName: string): string[] {
 }
 
 /** The first code point, so that an emoji or a rare letter is not cut in half. */
-export function getInitial(word: string): string {
+function getInitial(word: string): string {
   return ([...word][0] ?? '').toUpperCase();
 }
 
