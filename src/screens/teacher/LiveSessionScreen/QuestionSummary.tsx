@@ -120,5 +120,6 @@ const styles = StyleSheet.create({
   figures: { columnGap: spacing.md },
   figure: { flexShrink: 1, fontSize: 27 },
   narrowFigure: { flexShrink: 1, fontSize: 21, lineHeight: 28 },
-  caption: { letterSpacing: 0 },
+  // Android would give the whole line the caption's height, and clip the figure.
+  caption: { letterSpacing: 0, lineHeight: undefined },
 });

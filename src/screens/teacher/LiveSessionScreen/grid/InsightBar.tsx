@@ -34,7 +34,12 @@ export function InsightBar({ view, onShowGroups }: InsightBarProps) {
     return (
       <Row gap="sm" justify="center" style={styles.bar}>
         <Users size={17} color={colors.textSecondary} />
-        <Text variant="caption" isSecondary maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="caption"
+          isSecondary
+          maxFontSizeMultiplier={1.3}
+          style={styles.presence}
+        >
           {run ? presenceText : t('joinWithCode', { code: outline.joinCode })}
         </Text>
       </Row>
@@ -67,6 +72,7 @@ export function InsightBar({ view, onShowGroups }: InsightBarProps) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: sizes.touchTarget },
+  presence: { flexShrink: 1 },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -45,7 +45,12 @@ export function OverviewPane({ view, header, onSelectStudent }: PaneProps) {
       {pageQuestions.map(({ id, position }) => {
         const isSelected = id === view.question.id;
         return (
-          <View key={id} style={[styles.cell, isSelected && styles.selected]}>
+          // A flattened view loses its radius on Android when it gains a background.
+          <View
+            key={id}
+            collapsable={false}
+            style={[styles.cell, isSelected && styles.selected]}
+          >
             <Text
               variant="micro"
               color={isSelected ? colors.text : colors.textSecondary}
