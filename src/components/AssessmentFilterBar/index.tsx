@@ -1,34 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSearchQuery } from '../../hooks/useSearchQuery';
-import { useStoredState } from '../../hooks/useStoredState';
-import {
-  ASSESSMENT_FORMATS,
-  ASSESSMENT_KINDS,
-  type AssessmentFilters,
-} from '../../utils/assessments';
+import type { useAssessmentFilters } from '../../hooks/useAssessmentFilters';
+import { ASSESSMENT_FORMATS, ASSESSMENT_KINDS } from '../../utils/assessments';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { SearchField } from '../SearchField';
 import { SelectChip } from '../SelectChip';
-
-/** The state of an AssessmentFilterBar. Format and kind are remembered under `storageKey`. */
-export function useAssessmentFilters(storageKey: string) {
-  const search = useSearchQuery();
-  const stored = useStoredState<AssessmentFilters>(storageKey, {});
-  const filters = { ...stored.value, query: search.query };
-  return {
-    filters,
-    isFiltered: Object.values(filters).some(Boolean),
-    search,
-    changeFilters: (changes: AssessmentFilters) =>
-      stored.setValue({ ...stored.value, ...changes }),
-    clearFilters() {
-      search.setText('');
-      stored.setValue({});
-    },
-  };
-}
 
 export function AssessmentFilterBar({
   state: { filters, search, changeFilters },

@@ -10,6 +10,7 @@ import {
 import { limits } from '../../services/api';
 import { useIsOnline } from '../../store/connectionStore';
 import { showErrorToast, showToast } from '../../store/toastStore';
+import { truncateText } from '../../utils/text';
 import { Button, type ButtonProps } from '../Button';
 
 interface FlagAllButtonProps extends Pick<ButtonProps, 'variant'> {
@@ -22,11 +23,8 @@ interface FlagAllButtonProps extends Pick<ButtonProps, 'variant'> {
 
 /** A note can quote an answer, which may be longer than a note's limit. */
 function truncateNote(note: string) {
-  if (note.length <= limits.flagNoteMaxLength) {
-    return note;
-  }
-  const start = note.slice(0, limits.flagNoteMaxLength - 1);
-  return `${start.replace(/[\uD800-\uDBFF]$/, '')}…`;
+  const limit = limits.flagNoteMaxLength;
+  return note.length > limit ? `${truncateText(note, limit - 1)}…` : note;
 }
 
 /** Flags a group in one tap, and offers Undo in a toast. */

@@ -1,5 +1,4 @@
 import FlagIcon from 'lucide-react-native/icons/flag';
-import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/contexts';
@@ -14,13 +13,13 @@ import { useIsOnline } from '../../store/connectionStore';
 import { showToast } from '../../store/toastStore';
 import { createTextValidator } from '../../utils/validation';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { DiscardPrompt } from '../DiscardPrompt';
 import { ErrorNotice, OfflineNotice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 
 /** Closes the sheet and runs `onLeft`, after asking about an unsaved note. */
-export type LeaveSheet = (onLeft?: () => void) => void;
+type LeaveSheet = (onLeft?: () => void) => void;
 
 interface FlagSheetProps {
   isVisible: boolean;
@@ -48,7 +47,7 @@ export function FlagSheet({
   flag,
   renderHeader,
 }: FlagSheetProps) {
-  const { t } = useTranslation(['flags', 'common']);
+  const { t } = useTranslation('flags');
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const createFlags = useCreateFlags(classId);
@@ -87,7 +86,12 @@ export function FlagSheet({
     }
   }
 
-  const footer = (
+  const footer = pendingExit ? (
+    <DiscardPrompt
+      onDiscard={() => closeSheet(pendingExit.onLeft)}
+      onCancel={() => setPendingExit(undefined)}
+    />
+  ) : (
     <>
       <OfflineNotice />
       <ErrorNotice error={mutation.error} />
@@ -118,17 +122,6 @@ export function FlagSheet({
         onChangeText={setEditedNote}
         characterLimit={limits.flagNoteMaxLength}
         error={noteError && getFieldErrorText(noteError)}
-      />
-      <ConfirmSheet
-        isVisible={pendingExit !== undefined}
-        onClose={() => setPendingExit(undefined)}
-        icon={PencilOff}
-        isDestructive
-        title={t('common:discard.title')}
-        message={t('common:discard.message')}
-        confirmLabel={t('common:discard.confirm')}
-        cancelLabel={t('common:discard.cancel')}
-        onConfirm={() => closeSheet(pendingExit?.onLeft)}
       />
     </Sheet>
   );

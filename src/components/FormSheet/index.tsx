@@ -1,9 +1,9 @@
 import type { Config } from 'final-form';
 import { useState, type ReactNode } from 'react';
 import { Form, type FormRenderProps } from 'react-final-form';
+import { DiscardPrompt } from '../DiscardPrompt';
 import { Sheet, type SheetProps } from '../Sheet';
 import { SubmitButton } from '../SubmitButton';
-import { DiscardPrompt } from './DiscardPrompt';
 
 interface FormSheetProps<Values>
   extends

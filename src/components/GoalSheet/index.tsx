@@ -1,10 +1,11 @@
 import { FORM_ERROR } from 'final-form';
 import { useTranslation } from 'react-i18next';
-import { useSaveGoal } from '../../hooks/queries/useGoals';
+import { useDeleteGoal, useSaveGoal } from '../../hooks/queries/useGoals';
 import { limits } from '../../services/api';
 import { parseTargetPct, type GoalValues } from '../../utils/goals';
+import { DeleteButton } from '../DeleteButton';
 import { FormSheet } from '../FormSheet';
-import { DeleteGoalButton } from './DeleteGoalButton';
+
 import { DueDateField } from './DueDateField';
 import { SkillField } from './SkillField';
 import { TargetField } from './TargetField';
@@ -19,6 +20,7 @@ interface GoalSheetProps {
 export function GoalSheet({ initialValues, onClose, onSaved }: GoalSheetProps) {
   const { t } = useTranslation('goals');
   const saveGoal = useSaveGoal();
+  const deleteGoal = useDeleteGoal();
   const goalId = initialValues?.goalId;
 
   async function handleSubmit({ standard, dueDate, ...values }: GoalValues) {
@@ -59,7 +61,14 @@ export function GoalSheet({ initialValues, onClose, onSaved }: GoalSheetProps) {
           />
           <TargetField />
           <DueDateField />
-          {goalId && <DeleteGoalButton goalId={goalId} onDeleted={onClose} />}
+          {goalId && (
+            <DeleteButton
+              label={t('delete.action')}
+              title={t('delete.title')}
+              message={t('delete.message')}
+              onDelete={() => deleteGoal.mutateAsync(goalId).then(onClose)}
+            />
+          )}
         </>
       )}
     </FormSheet>

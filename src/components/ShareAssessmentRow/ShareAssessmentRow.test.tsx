@@ -5,7 +5,7 @@ import {
   buildPage,
 } from '../../../dev/testing/assessmentFixtures';
 import { buildOrg } from '../../../dev/testing/classFixtures';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../dev/testing/interactions';
 
 const schoolSharing = { shareScope: 'school', shareOrgId: 'org-1' };
 
@@ -21,7 +21,7 @@ async function renderShareSwitch(sharing, orgsResponse) {
       'GET /orgs': orgsResponse,
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Library' }));
+  await pressTab('Library');
   await pressButton(/^Unit rates,/);
   return screen.findByRole('switch', { name: /^Share/ });
 }

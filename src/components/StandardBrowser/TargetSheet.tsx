@@ -1,5 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useDraftStore } from '../../hooks/contexts';
@@ -9,8 +8,7 @@ import {
 } from '../../hooks/queries/useStandards';
 import { limits, type Schemas } from '../../services/api';
 import { createTextValidator, submitForm } from '../../utils/validation';
-import { Button } from '../Button';
-import { ConfirmRequestSheet } from '../ConfirmRequestSheet';
+import { DeleteButton } from '../DeleteButton';
 import { FormSheet } from '../FormSheet';
 import { FormTextField } from '../FormTextField';
 
@@ -28,45 +26,13 @@ interface TargetSheetProps {
   onSaved: (target: Schemas['Standard']) => void;
 }
 
-function DeleteTargetButton({
-  targetId,
-  code,
-  onDeleted,
-}: {
-  targetId: string;
-  code?: string;
-  onDeleted: () => void;
-}) {
-  const { t } = useTranslation(['standards', 'common']);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deleteTarget = useDeleteTarget();
-  return (
-    <>
-      <Button
-        variant="plain"
-        icon={Trash}
-        label={t('target.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmRequestSheet
-        isDestructive
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        icon={Trash}
-        title={t('target.deleteTitle', { code })}
-        message={t('target.deleteMessage')}
-        confirmLabel={t('common:delete')}
-        onConfirm={() => deleteTarget.mutateAsync(targetId).then(onDeleted)}
-      />
-    </>
-  );
-}
-
 export function TargetSheet({ target, onClose, onSaved }: TargetSheetProps) {
   const { t } = useTranslation(['standards', 'common']);
   const descriptionRef = useRef<TextInput>(null);
   const draftStore = useDraftStore();
-  const saveTarget = useSaveTarget(target?.id);
+  const targetId = target?.id;
+  const saveTarget = useSaveTarget(targetId);
+  const deleteTarget = useDeleteTarget();
 
   async function saveValues(values: Schemas['TargetRequest']) {
     const saved = await saveTarget.mutateAsync(values);
@@ -79,7 +45,7 @@ export function TargetSheet({ target, onClose, onSaved }: TargetSheetProps) {
     <FormSheet<Schemas['TargetRequest']>
       isVisible={target !== null}
       onClose={onClose}
-      title={t(target?.id ? 'target.edit' : 'target.new')}
+      title={t(targetId ? 'target.edit' : 'target.new')}
       submitLabel={t('common:save')}
       initialValues={{ code: target?.code, description: target?.description }}
       onSubmit={values => submitForm(saveValues(values))}
@@ -92,7 +58,7 @@ export function TargetSheet({ target, onClose, onSaved }: TargetSheetProps) {
             placeholder={t('target.codePlaceholder')}
             hint={t('target.codeHint')}
             validate={validateCode}
-            autoFocus={!target?.id}
+            autoFocus={!targetId}
             autoCorrect={false}
             enterKeyHint="next"
             submitBehavior="submit"
@@ -103,16 +69,17 @@ export function TargetSheet({ target, onClose, onSaved }: TargetSheetProps) {
             name="description"
             label={t('target.description')}
             placeholder={t('target.descriptionPlaceholder')}
-            hint={target?.id && t('target.renameHint')}
+            hint={targetId && t('target.renameHint')}
             validate={validateDescription}
             enterKeyHint="done"
             onSubmitEditing={form.submit}
           />
-          {target?.id && (
-            <DeleteTargetButton
-              targetId={target.id}
-              code={target.code}
-              onDeleted={onClose}
+          {targetId && (
+            <DeleteButton
+              label={t('target.delete')}
+              title={t('target.deleteTitle', { code: target.code })}
+              message={t('target.deleteMessage')}
+              onDelete={() => deleteTarget.mutateAsync(targetId).then(onClose)}
             />
           )}
         </>

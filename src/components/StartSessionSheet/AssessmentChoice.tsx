@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAssessments } from '../../hooks/queries/useAssessments';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { limits } from '../../services/api';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { FormatIcon } from '../FormatIcon';
 import { ListRow } from '../ListRow';
 import type { QueryStatus } from '../QueryState';
@@ -51,11 +49,8 @@ interface AssessmentChoiceProps {
 export function AssessmentChoice({ source, onChange }: AssessmentChoiceProps) {
   const { t } = useTranslation('live');
   const describeSource = useDescribeSource();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(
-    searchText.trim().slice(0, limits.searchQueryMaxLength),
-  );
-  const assessmentsQuery = useAssessments(query ? { query } : {});
+  const { text, setText, query } = useSearchQuery();
+  const assessmentsQuery = useAssessments({ query });
   const assessmentCount = useAssessments().data?.length ?? 0;
 
   function renderRow(item: SessionSource) {
@@ -74,8 +69,8 @@ export function AssessmentChoice({ source, onChange }: AssessmentChoiceProps) {
       {assessmentCount > RECENT_COUNT && (
         <SearchField
           label={t('start.search')}
-          value={searchText}
-          onChangeText={setSearchText}
+          value={text}
+          onChangeText={setText}
         />
       )}
       <View role="radiogroup" aria-label={t('start.assessment')}>
@@ -87,7 +82,7 @@ export function AssessmentChoice({ source, onChange }: AssessmentChoiceProps) {
             const isSourceListed = matches.some(({ id }) => id === source?.id);
             return (
               <>
-                {query !== '' && matches.length === 0 && (
+                {query !== undefined && matches.length === 0 && (
                   <ListRow title={t('start.noMatches', { query })} />
                 )}
                 {matches.map(renderRow)}

@@ -60,7 +60,7 @@ export function StartSessionForm({
     navigation.navigate('LiveSession', { sessionId });
   }
 
-  function start(replacedSessionId?: string) {
+  function submitChoices(replacedSessionId?: string) {
     if (classId === undefined) {
       return;
     }
@@ -92,7 +92,9 @@ export function StartSessionForm({
         label={t('startSession')}
         isLoading={startSession.isPending}
         isDisabled={!isOnline || classId === undefined || source === undefined}
-        onPress={() => (liveSession ? setIsConflictVisible(true) : start())}
+        onPress={() =>
+          liveSession ? setIsConflictVisible(true) : submitChoices()
+        }
       />
     </>
   );
@@ -127,7 +129,7 @@ export function StartSessionForm({
         error={startSession.error}
         onClose={() => setIsConflictVisible(false)}
         onOpen={openSession}
-        onReplace={start}
+        onReplace={submitChoices}
       />
     </>
   );

@@ -1,11 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing';
-import { pressButton } from '../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../dev/testing/interactions';
 import { createUserStorage } from '../../services/userStorage';
 
 async function renderAccountTab(options) {
   const app = await renderApp(options);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Account' }));
+  await pressTab('Account');
   return app;
 }
 

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, renderApp } from '../../../../dev/testing';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 import { buildGoal } from '../../../../dev/testing/studentFixtures';
 
 async function renderGoal(overrides = {}) {
@@ -8,7 +8,7 @@ async function renderGoal(overrides = {}) {
     role: 'student',
     responses: { 'GET /goals': { items: [buildGoal(overrides)] } },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Goals' }));
+  await pressTab('Goals');
   await screen.findByText('6.RP.A.2');
   return app;
 }

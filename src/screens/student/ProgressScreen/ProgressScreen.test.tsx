@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../dev/testing';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 import {
   buildClosedQuestion,
   buildSkill,
@@ -28,9 +28,7 @@ async function renderProgress(overrides = {}) {
     role: 'student',
     responses: { 'GET /me/progress': progress, 'GET /goals': { items: [] } },
   });
-  await userEvent.press(
-    await screen.findByRole('tab', { name: 'My progress' }),
-  );
+  await pressTab('My progress');
   await screen.findByText('My skills');
   return app;
 }

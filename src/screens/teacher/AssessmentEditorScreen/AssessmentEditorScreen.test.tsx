@@ -6,7 +6,7 @@ import {
   buildQuestion,
   buildStandard,
 } from '../../../../dev/testing/assessmentFixtures';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 
 const assessment = buildAssessment({
   questions: [
@@ -25,7 +25,7 @@ async function openEditor(responses = {}) {
       ...responses,
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Library' }));
+  await pressTab('Library');
   await pressButton(/^Unit rates,/);
   await screen.findByText('Saved');
   return app;
@@ -137,9 +137,7 @@ describe('the question editor', () => {
     });
     await pressButton(/^Question 1,/);
     await pressButton('Add a standard or target');
-    await userEvent.press(
-      await screen.findByRole('tab', { name: 'My targets' }),
-    );
+    await pressTab('My targets');
     await pressButton('Edit 6.RP.A.2');
 
     await userEvent.paste(await screen.findByLabelText('Code'), 'LT 9');

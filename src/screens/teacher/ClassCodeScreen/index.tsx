@@ -1,9 +1,9 @@
-import X from 'lucide-react-native/icons/x';
 import Users from 'lucide-react-native/icons/users-round';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { CodeText } from '../../../components/CodeCard';
+import { CodeText } from '../../../components/CodeText';
 import { NavigationHeader } from '../../../components/NavigationHeader';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';

@@ -5,7 +5,7 @@ import {
   buildPage,
   buildStandard,
 } from '../../../../dev/testing/assessmentFixtures';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 
 async function openLibrary(responses = {}) {
   const app = await renderApp({
@@ -15,7 +15,7 @@ async function openLibrary(responses = {}) {
       ...responses,
     },
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Library' }));
+  await pressTab('Library');
   return app;
 }
 

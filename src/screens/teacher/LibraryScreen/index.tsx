@@ -5,10 +5,7 @@ import Target from 'lucide-react-native/icons/target';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AssessmentFilterBar,
-  useAssessmentFilters,
-} from '../../../components/AssessmentFilterBar';
+import { AssessmentFilterBar } from '../../../components/AssessmentFilterBar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -19,6 +16,7 @@ import { ScreenList } from '../../../components/ScreenList';
 import { Row } from '../../../components/Stack';
 import { useAssessments } from '../../../hooks/queries/useAssessments';
 import { useLiveSessions } from '../../../hooks/queries/useLiveSessions';
+import { useAssessmentFilters } from '../../../hooks/useAssessmentFilters';
 import { useDraftState } from '../../../hooks/useDrafts';
 import { LibraryCard } from './LibraryCard';
 import { LibraryItemMenu } from './LibraryItemMenu';

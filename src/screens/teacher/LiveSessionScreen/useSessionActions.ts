@@ -75,7 +75,7 @@ export function useSessionActions(
     endSession.reset();
   }
 
-  function confirm() {
+  function sendConfirmedCommand() {
     if (confirmation?.type === 'end') {
       endSession.mutate(session.id, {
         onSuccess: () => {
@@ -99,7 +99,7 @@ export function useSessionActions(
       confirmation,
       isLoading: endSession.isPending,
       error: endSession.error,
-      onConfirm: confirm,
+      onConfirm: sendConfirmedCommand,
       onClose: dismissConfirmation,
     },
   };

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, renderApp } from '../../../../dev/testing';
 import { buildOrg } from '../../../../dev/testing/classFixtures';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 
 const colleague = {
   userId: 'teacher-2',
@@ -12,7 +12,7 @@ const colleague = {
 
 async function renderOrgs(responses) {
   await renderApp({ role: 'teacher', responses });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Account' }));
+  await pressTab('Account');
   await pressButton('Schools and networks');
 }
 

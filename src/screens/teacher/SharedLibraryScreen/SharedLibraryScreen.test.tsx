@@ -5,17 +5,13 @@ import {
   buildPage,
 } from '../../../../dev/testing/assessmentFixtures';
 import { buildOrg } from '../../../../dev/testing/classFixtures';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 
 const assessment = buildAssessment({
   ownerName: 'Mr. Okafor',
   shareScope: 'school',
   shareOrgId: 'org-1',
 });
-
-async function openTab(name) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
-}
 
 async function renderSharedLibrary(responses = {}) {
   const app = await renderApp({
@@ -27,7 +23,7 @@ async function renderSharedLibrary(responses = {}) {
       ...responses,
     },
   });
-  await openTab('Shared');
+  await pressTab('Shared');
   return app;
 }
 
@@ -71,10 +67,10 @@ it('filters by org', async () => {
 it('reloads on return to the tab', async () => {
   const { server } = await renderSharedLibrary();
   await screen.findByText('Unit rates');
-  await openTab('Account');
+  await pressTab('Account');
   server.respond({ 'GET /shared-assessments': buildPage() });
 
-  await openTab('Shared');
+  await pressTab('Shared');
 
   expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
 });

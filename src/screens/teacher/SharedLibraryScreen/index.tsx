@@ -5,10 +5,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentCard } from '../../../components/AssessmentCard';
-import {
-  AssessmentFilterBar,
-  useAssessmentFilters,
-} from '../../../components/AssessmentFilterBar';
+import { AssessmentFilterBar } from '../../../components/AssessmentFilterBar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -20,6 +17,7 @@ import { SelectChip } from '../../../components/SelectChip';
 import { useRefreshRoots } from '../../../hooks/queries/queryRoots';
 import { useOrgs } from '../../../hooks/queries/useOrgs';
 import { useSharedAssessments } from '../../../hooks/queries/useSharedAssessments';
+import { useAssessmentFilters } from '../../../hooks/useAssessmentFilters';
 import { useSharedByline } from '../../../hooks/useSharedByline';
 
 export function SharedLibraryScreen() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/Card';
-import { CodeText } from '../../../../components/CodeCard';
+import { CodeText } from '../../../../components/CodeText';
 import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { lightTheme, spacing, ThemeContext, useTheme } from '../../../../theme';

@@ -1,37 +1,42 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteGoal } from '../../hooks/queries/useGoals';
 import { Button } from '../Button';
 import { ConfirmRequestSheet } from '../ConfirmRequestSheet';
 
-interface DeleteGoalButtonProps {
-  goalId: string;
-  onDeleted: () => void;
+interface DeleteButtonProps {
+  label: string;
+  /** Of the confirmation, as is `message`. */
+  title: string;
+  message: string;
+  onDelete: () => Promise<unknown>;
 }
 
-export function DeleteGoalButton({ goalId, onDeleted }: DeleteGoalButtonProps) {
-  const { t } = useTranslation(['goals', 'common']);
+/** Deletes the record that a sheet edits, after a confirmation. */
+export function DeleteButton({
+  label,
+  onDelete,
+  ...confirmationProps
+}: DeleteButtonProps) {
+  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deleteGoal = useDeleteGoal();
   return (
     <>
       <Button
-        label={t('delete.action')}
+        label={label}
         variant="secondary"
         size="small"
         icon={Trash}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmRequestSheet
+        {...confirmationProps}
+        isDestructive
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         icon={Trash}
-        title={t('delete.title')}
-        message={t('delete.message')}
-        confirmLabel={t('common:delete')}
-        isDestructive
-        onConfirm={() => deleteGoal.mutateAsync(goalId).then(onDeleted)}
+        confirmLabel={t('delete')}
+        onConfirm={onDelete}
       />
     </>
   );

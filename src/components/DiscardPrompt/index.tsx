@@ -9,6 +9,7 @@ interface DiscardPromptProps {
   onCancel: () => void;
 }
 
+/** Replaces the footer of a sheet that is about to close with unsaved text. */
 export function DiscardPrompt({ onDiscard, onCancel }: DiscardPromptProps) {
   const { t } = useTranslation();
   return (

@@ -1,0 +1,5 @@
+import { truncateText } from './text';
+
+it('drops an emoji that maxLength would split', () => {
+  expect(truncateText('ab😀', 3)).toBe('ab');
+});
