@@ -16,6 +16,7 @@ import {
   numericQuestion,
   openAllQuestions,
   pressButtons,
+  pressLiveBanner,
   textQuestion,
 } from '../support/answering';
 import { createClass, joinClass } from '../support/classes';
@@ -28,10 +29,6 @@ import {
 } from '../support/sessions';
 
 const SNAPSHOT_ENDPOINT = 'GET /sessions/*/student-snapshot';
-
-function pressBanner(page, t) {
-  return page.getByText(t('studentHome:banner.action')).click();
-}
 
 async function captureWithText(page, text: string, name: string) {
   await expect(page.getByText(text).filter({ visible: true })).not.toHaveCount(
@@ -51,6 +48,25 @@ test('student home', async ({ openDevice, t }) => {
   await captureWithText(page, 'Life Science', 'student-home');
   await goOffline();
   await captureWithText(page, t('offline.title'), 'student-home-offline');
+});
+
+test('student home, without data', async ({ openDevice, t }) => {
+  let release = async () => {};
+  const { page, goOffline } = await openDevice(await createStudent(), {
+    async beforeLaunch(newPage) {
+      await failRequests(newPage, 'GET /classes');
+      release = await holdRequests(newPage, 'GET /classes');
+    },
+  });
+  await captureWithText(page, 'Maya', 'student-home-loading');
+  await release();
+  await captureWithText(page, t('loadFailed'), 'student-home-error');
+  await goOffline();
+  await captureWithText(
+    page,
+    t('offline.heading'),
+    'student-home-offline-empty',
+  );
 });
 
 test('student home, first run', async ({ openDevice, t }) => {
@@ -80,7 +96,7 @@ test('student home, first run', async ({ openDevice, t }) => {
 test('answer, one question at a time', async ({ openDevice, t }) => {
   const { teacher, student, session } = await createStudentSession();
   const { page, goOffline, goOnline } = await openDevice(student);
-  await pressBanner(page, t);
+  await pressLiveBanner(page);
   await captureWithText(page, t('answer:waiting.title'), 'answer-waiting');
 
   const questionRun = await openQuestion(teacher, session);
@@ -125,7 +141,7 @@ test('answer, all questions at once', async ({ openDevice, t }) => {
   );
   await openAllQuestions(teacher, session);
   const { page } = await openDevice(student);
-  await pressBanner(page, t);
+  await pressLiveBanner(page);
   await page.getByRole('radio').first().click();
   await capture(page, 'answer-concurrent');
   await pressButton(page, t('answer:submit'));
@@ -161,7 +177,7 @@ test('answer, without a snapshot', async ({ openDevice, t }) => {
   const { page, goOffline, goOnline } = await openDevice(student);
   const restore = await failRequests(page, SNAPSHOT_ENDPOINT);
   const release = await holdRequests(page, SNAPSHOT_ENDPOINT);
-  await pressBanner(page, t);
+  await pressLiveBanner(page);
   await captureWithText(page, t('answer:submit'), 'answer-loading');
   await release();
   await captureWithText(page, t('loadFailed'), 'answer-error');

@@ -1,13 +1,20 @@
-import type { Page } from '@playwright/test';
-import { capture, expect, failRequests, holdRequests } from '../harness';
+import {
+  capture,
+  createTeacher,
+  expect,
+  failRequests,
+  holdRequests,
+} from '../harness';
 import { pressButton } from '../support/accounts';
 import { createAssessment } from '../support/assessments';
+import { createClass } from '../support/classes';
 import {
   buildUnitRateQuestions,
   createClassWithTicket,
   createLiveClass,
   getTile,
   openLiveScreen,
+  selectLiveTab,
   submitAnswers,
   test,
 } from '../support/liveClass';
@@ -24,16 +31,6 @@ const TEXT_ANSWERS = [
   ...['unit rate', 'Unit rate', 'a unit rate', 'unit  rate', 'ratio', null],
   ...['a unit rate', 'unit rate', 'proportion', 'unit rate', 'ratio'],
 ];
-
-/** A tablet shows the grid without a tab, and a narrow phone shows four tabs as chips. */
-async function selectTab(page: Page, name: string) {
-  const tab = page
-    .getByRole('tab', { name, exact: true })
-    .or(page.getByRole('radio', { name, exact: true }));
-  if ((await tab.count()) > 0) {
-    await tab.click();
-  }
-}
 
 test('start sheet', async ({ openDevice, t }) => {
   const { teacher, schoolClass, target } = await createClassWithTicket(3);
@@ -65,8 +62,29 @@ test('start sheet', async ({ openDevice, t }) => {
   await page.getByRole('radio').last().click();
   await pressButton(page, t('live:adHoc.ask'));
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await selectTab(page, t('live:tabs.answers'));
+  await selectLiveTab(page, t('live:tabs.answers'));
   await capture(page, 'live-confidence-poll');
+});
+
+test('start sheet, without a library', async ({ openDevice, t }) => {
+  const teacher = await createTeacher();
+  const schoolClass = await createClass(teacher);
+  const { page, goOffline, goOnline } = await openDevice(teacher);
+  const restore = await failRequests(page, 'GET /assessments');
+  const release = await holdRequests(page, 'GET /assessments');
+  await pressButton(page, t('classes:home.startSessionIn', schoolClass));
+  await capture(page, 'live-start-loading');
+  await release();
+  await page.getByText(t('retry')).waitFor();
+  await capture(page, 'live-start-error');
+  await goOffline();
+  await capture(page, 'live-start-offline');
+  await restore();
+  await goOnline();
+  await expect(
+    page.getByRole('radio', { name: t('quickQuestion') }),
+  ).toBeChecked();
+  await capture(page, 'live-start-empty');
 });
 
 test('one question at a time', async ({ openDevice, connectStudents, t }) => {
@@ -96,7 +114,7 @@ test('one question at a time', async ({ openDevice, connectStudents, t }) => {
   await capture(page, 'live-reconnecting');
   await goOnline();
 
-  await selectTab(page, t('live:tabs.groups'));
+  await selectLiveTab(page, t('live:tabs.groups'));
   await capture(page, 'live-groups');
 
   await pressButton(page, t('live:presentation.open'));
@@ -110,7 +128,7 @@ test('one question at a time', async ({ openDevice, connectStudents, t }) => {
 
   const repeat = await teacher.api.post(`/question-runs/${rateRun.id}/repeat`);
   await submitAnswers(students, repeat, [CORRECT, CORRECT, CORRECT, INVERTED]);
-  await selectTab(page, t('live:tabs.answers'));
+  await selectLiveTab(page, t('live:tabs.answers'));
   await page.getByText(t('live:comparison.second')).first().waitFor();
   await capture(page, 'live-ask-again');
 
@@ -127,7 +145,7 @@ test('one question at a time', async ({ openDevice, connectStudents, t }) => {
   await capture(page, 'live-end-confirmation');
   await pressButton(page, t('cancel'));
   await endSession(teacher, session);
-  await selectTab(page, t('live:tabs.students'));
+  await selectLiveTab(page, t('live:tabs.students'));
   await page.getByText(t('live:ended')).waitFor();
   await capture(page, 'live-ended');
 });
@@ -147,7 +165,7 @@ test('all questions at once', async ({ openDevice, t }) => {
   await openLiveScreen(page);
   await getTile(page, 'Aaliyah Jones').waitFor();
   await capture(page, 'live-small-class');
-  await selectTab(page, t('live:tabs.overview'));
+  await selectLiveTab(page, t('live:tabs.overview'));
   await capture(page, 'live-overview');
 });
 
@@ -156,7 +174,7 @@ test('loading, error and empty', async ({ openDevice, t }) => {
   const endpoint = 'GET /sessions/*/teacher-snapshot';
   let restore = async () => {};
   let release = async () => {};
-  const { page } = await openDevice(teacher, {
+  const { page, goOffline, goOnline } = await openDevice(teacher, {
     async beforeLaunch(newPage) {
       restore = await failRequests(newPage, endpoint);
       release = await holdRequests(newPage, endpoint);
@@ -167,7 +185,11 @@ test('loading, error and empty', async ({ openDevice, t }) => {
   await release();
   await page.getByText(t('loadFailed')).waitFor();
   await capture(page, 'live-error');
+  await goOffline();
+  await page.getByText(t('offline.heading')).last().waitFor();
+  await capture(page, 'live-offline');
   await restore();
+  await goOnline();
   await page.getByText(t('live:noStudents')).waitFor();
   await capture(page, 'live-no-students');
   await pressButton(page, t('live:presentation.open'));

@@ -36,12 +36,23 @@ test('my progress', async ({ openDevice, t }) => {
     student,
     await createClass(teacher, { name: 'Life Science' }),
   );
-  const { page } = await openDevice(student);
+  const { page, goOffline, goOnline } = await openDevice(student);
   await openTab(page, t('tabs.progress'));
   await expect(page.getByText(t('progress:skills'))).toBeVisible();
   await capture(page, 'progress');
 
+  const endpoint = 'GET /sessions/*/student-snapshot';
+  const restore = await failRequests(page, endpoint);
+  const release = await holdRequests(page, endpoint);
   await page.getByText('Unit rates').first().click();
+  await capture(page, 'progress-session-review-loading');
+  await release();
+  await expect(page.getByText(t('loadFailed'))).toBeVisible();
+  await capture(page, 'progress-session-review-error');
+  await goOffline();
+  await capture(page, 'progress-session-review-offline');
+  await restore();
+  await goOnline();
   await expect(page.getByText(t('answer:recap.answers'))).toBeVisible();
   await capture(page, 'progress-session-review');
 });

@@ -75,7 +75,9 @@ export async function openAllQuestions(teacher, session) {
 }
 
 export function pressLiveBanner(page: Page) {
-  return page.getByRole('button', { name: /^Answer now/ }).click();
+  return page
+    .getByRole('button', { name: /^(Answer now|Responder ahora)/ })
+    .click();
 }
 
 export async function openAnswerScreen(

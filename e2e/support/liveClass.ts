@@ -97,6 +97,16 @@ export function getTile(page: Page, label: string) {
   return page.getByRole('button', { name: new RegExp(`^${label}(,|$)`) });
 }
 
+/** A tablet shows the grid without a tab, and a narrow phone shows four tabs as chips. */
+export async function selectLiveTab(page: Page, name: string) {
+  const tab = page
+    .getByRole('tab', { name, exact: true })
+    .or(page.getByRole('radio', { name, exact: true }));
+  if ((await tab.count()) > 0) {
+    await tab.click();
+  }
+}
+
 type ConnectStudents = (students: Account[], session) => Promise<Socket[]>;
 
 /** Adds `connectStudents`, which makes students present without a browser each. */

@@ -15,6 +15,8 @@ import { ScoreCard } from './ScoreCard';
 interface SessionRecapProps {
   snapshot: StudentSnapshot;
   header?: ReactNode;
+  /** What the student had entered, but not submitted, on this device. */
+  getUnsentAnswer?: (question: StudentQuestion) => string | undefined;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -22,6 +24,7 @@ interface SessionRecapProps {
 export function SessionRecap({
   snapshot,
   header,
+  getUnsentAnswer,
   onRefresh,
 }: SessionRecapProps) {
   const { t } = useTranslation('answer');
@@ -39,6 +42,7 @@ export function SessionRecap({
             : t(`outcomes.${getOutcome(question)}`)
         }
         prompt={question.prompt}
+        unsentAnswer={getUnsentAnswer?.(question)}
       />
     );
   }

@@ -177,3 +177,18 @@ it('keeps the screen awake until the session ends', async () => {
   await screen.findByText('Session ended');
   await waitFor(() => expect(device.state.isKeepAwakeActive).toBe(false));
 });
+
+it('shows an unsent answer in the closing summary', async () => {
+  const { server } = await renderAnswerScreen([buildOpenQuestion(1)]);
+  await userEvent.press(screen.getByRole('radio', { name: 'B, 25' }));
+  server.respond({
+    [SNAPSHOT]: buildStudentSnapshot([buildClosedQuestion(1)], {
+      state: 'ended',
+    }),
+  });
+
+  server.emit('sessionEnded', sessionEvent);
+
+  await screen.findByText('Session ended');
+  expect(screen.getByText('Not sent in time: 25')).toBeOnTheScreen();
+});

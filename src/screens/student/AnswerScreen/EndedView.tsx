@@ -7,13 +7,15 @@ import { Text } from '../../../components/Text';
 import { useLiveSessions } from '../../../hooks/queries/useLiveSessions';
 import type { StudentSnapshot } from '../../../utils/studentSnapshot';
 import { AnswerFrame } from './AnswerFrame';
+import { getUnsentAnswer, type Drafts } from './drafts';
 
 interface EndedViewProps {
   snapshot: StudentSnapshot;
+  drafts: Drafts;
   onRefresh: () => Promise<unknown>;
 }
 
-export function EndedView({ snapshot, onRefresh }: EndedViewProps) {
+export function EndedView({ snapshot, drafts, onRefresh }: EndedViewProps) {
   const { t } = useTranslation(['answer', 'common']);
   const navigation = useNavigation();
   // A teacher can run several sessions in one period while the student stays on this screen.
@@ -48,7 +50,12 @@ export function EndedView({ snapshot, onRefresh }: EndedViewProps) {
         />
       }
     >
-      <SessionRecap snapshot={snapshot} header={header} onRefresh={onRefresh} />
+      <SessionRecap
+        snapshot={snapshot}
+        header={header}
+        getUnsentAnswer={question => getUnsentAnswer(question, drafts)}
+        onRefresh={onRefresh}
+      />
     </AnswerFrame>
   );
 }

@@ -16,26 +16,23 @@ export function PromptScroll({ onReadMore, children }: PromptScrollProps) {
   const { gutter } = useLayout();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [offset, setOffset] = useState(0);
-  const hiddenHeight = contentHeight - viewportHeight - offset;
+  const isClipped =
+    viewportHeight > 0 && contentHeight - viewportHeight > spacing.sm;
 
   return (
     <View style={styles.container}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
-        onScroll={event => setOffset(event.nativeEvent.contentOffset.y)}
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
       >
         {children}
       </ScrollView>
-      {viewportHeight > 0 && hiddenHeight > spacing.sm && (
-        <View style={[styles.more, { right: gutter }]}>
+      {isClipped && (
+        <View style={styles.more}>
           <Chip
             role="button"
-            isSelected
             label={t('readMore')}
             trailingIcon={ChevronDown}
             onPress={onReadMore}
@@ -49,5 +46,6 @@ export function PromptScroll({ onReadMore, children }: PromptScrollProps) {
 const styles = StyleSheet.create({
   container: { flexShrink: 1 },
   content: { gap: spacing.lg, paddingVertical: spacing.xs },
-  more: { position: 'absolute', bottom: -spacing.xs },
+  // The chip's touch target replaces the padding above the field.
+  more: { alignItems: 'center', marginBottom: -spacing.md },
 });

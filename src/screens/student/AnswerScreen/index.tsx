@@ -37,7 +37,13 @@ export function AnswerScreen({ route }: ScreenProps<'Answer'>) {
     return <LoadingView sessionId={sessionId} query={query} />;
   }
   if (snapshot.session.state === 'ended') {
-    return <EndedView snapshot={snapshot} onRefresh={query.refetch} />;
+    return (
+      <EndedView
+        snapshot={snapshot}
+        drafts={work.drafts}
+        onRefresh={query.refetch}
+      />
+    );
   }
   return <LiveView snapshot={snapshot} work={work} onChangeWork={setWork} />;
 }
