@@ -16,6 +16,12 @@ import {
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createFixture } from '../support/fullFixture.ts';
+import {
+  CORRECT,
+  createClassOf,
+  getProgress,
+  runSession,
+} from '../support/history.ts';
 
 const server = await startTestServer();
 
@@ -124,6 +130,47 @@ describe('deleting a teacher', () => {
     expect((await student.get('/me/progress')).body.sessions).toEqual(
       progress.body.sessions,
     );
+  });
+
+  it("deletes a target that is in no student's history", async () => {
+    const teacher = await registerTeacher(server);
+    const target = await createTarget(teacher);
+    await createAssessment(teacher, {
+      questions: [{ standardIds: [target.id] }],
+    });
+
+    await deleteAccount(teacher).expect(204);
+
+    expect(await findTablesContaining(target.id)).toEqual([]);
+  });
+
+  it("keeps a target that is in a student's results", async () => {
+    const fixture = await createClassOf(server);
+    await runSession(fixture, [[CORRECT]]);
+
+    await deleteAccount(fixture.teacher).expect(204);
+
+    expect((await getProgress(fixture.student)).standards).toMatchObject([
+      { code: 'LT-1' },
+    ]);
+  });
+
+  it("keeps a target that only a student's goal uses", async () => {
+    const fixture = await createClassOf(server);
+    const { teacher, student, target } = fixture;
+    const session = await runSession(fixture, [[CORRECT]]);
+    await student.post('/goals', {
+      standardId: target.id,
+      targetPct: 80,
+      dueDate: '2027-06-01',
+    });
+    await teacher.delete(`/sessions/${session.id}`).expect(204);
+
+    await deleteAccount(teacher).expect(204);
+
+    expect((await student.get('/goals')).body.items).toMatchObject([
+      { code: 'LT-1' },
+    ]);
   });
 
   it('archives the classes', async () => {
