@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { removeStudent } from '../support/classes.ts';
 import { createFixture } from '../support/fullFixture.ts';
 import {
   closeQuestionRun,
@@ -41,11 +42,21 @@ describe('GET /me/export', () => {
     });
   });
 
-  it('holds no flag or password hash for a student', async () => {
-    const { text } = await student.get('/me/export');
+  it('holds no flag for a student', async () => {
+    expect((await student.get('/me/export')).text).not.toContain(flag.note);
+  });
 
-    expect(text).not.toContain(flag.note);
-    expect(text).not.toContain('argon2');
+  it('holds no password hash', async () => {
+    expect((await student.get('/me/export')).text).not.toContain('argon2');
+  });
+
+  it("holds none of a removed student's flags for the teacher", async () => {
+    const fixture = await createFixture(server);
+    await removeStudent(fixture.teacher, fixture.schoolClass, fixture.student);
+
+    const { body } = await fixture.teacher.get('/me/export');
+
+    expect(body.teacherData.flags).toEqual([]);
   });
 
   it.each([

@@ -55,16 +55,22 @@ it("uses only the teacher's own class", async () => {
   expect(profile).toMatchObject({ standards: [], sessions: [] });
 });
 
-it("lists an absence in a student's profile, but no session from before they joined", async () => {
+it("lists an absence in a student's profile", async () => {
+  const fixture = await createClassOf(server);
+  const { id } = await runSession(fixture, [[UNANSWERED]]);
+
+  const { sessions } = await getProfile(fixture, fixture.student);
+
+  expect(sessions).toMatchObject([{ id, hasResponses: false, scorePct: null }]);
+});
+
+it("omits from a student's profile the sessions from before they joined", async () => {
   const fixture = await createClassOf(server);
   await runSession(fixture, [[CORRECT]]);
   server.clock.advance(1000);
   const lateStudent = await enrollStudent(server, fixture.schoolClass);
-  const { id } = await runSession(fixture, [[CORRECT]]);
 
-  const { sessions } = await getProfile(fixture, lateStudent);
-
-  expect(sessions).toMatchObject([{ id, hasResponses: false, scorePct: null }]);
+  expect((await getProfile(fixture, lateStudent)).sessions).toEqual([]);
 });
 
 describe('a removed student', () => {

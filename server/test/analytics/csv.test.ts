@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { expect, it } from 'vitest';
+import { removeStudent } from '../support/classes.ts';
 import {
   CORRECT,
   createClassOf,
@@ -46,12 +47,11 @@ it("exports a session's scores and answers", async () => {
   ]);
 });
 
-it('exports a gradebook with an empty cell for an absence and no column for a poll', async () => {
+it('exports a gradebook with an empty cell for an absence', async () => {
   server.clock.set('2027-01-12T15:00:00Z');
   const fixture = await createClassOf(server, ['Ava', 'Ben']);
   await runSession(fixture, [[CORRECT], [WRONG]], { title: 'Ratios' });
   await runSession(fixture, [[CORRECT, WRONG]], { title: 'Rates' });
-  await runSession(fixture, [[CORRECT]], { format: 'poll' });
 
   const rows = await downloadRows(
     fixture.teacher,
@@ -64,6 +64,35 @@ it('exports a gradebook with an empty cell for an absence and no column for a po
     ['Ben', '0', '0', ''],
   ]);
 });
+
+it('gives a poll no column in the gradebook', async () => {
+  const fixture = await createClassOf(server);
+  await runSession(fixture, [[CORRECT]], { format: 'poll' });
+
+  const [header] = await downloadRows(
+    fixture.teacher,
+    `/classes/${fixture.schoolClass.id}/gradebook.csv`,
+  );
+
+  expect(header).toEqual(['Student', 'Average (%)']);
+});
+
+it.each(['gradebook', 'mastery'])(
+  'omits a removed student from %s.csv',
+  async name => {
+    const fixture = await createClassOf(server, ['Ava', 'Ben']);
+    const { teacher, schoolClass, student } = fixture;
+    await runSession(fixture, [[CORRECT], [WRONG]]);
+    await removeStudent(teacher, schoolClass, student).expect(204);
+
+    const rows = await downloadRows(
+      teacher,
+      `/classes/${schoolClass.id}/${name}.csv`,
+    );
+
+    expect(rows.map(row => row[0])).toEqual(['Student', 'Ben']);
+  },
+);
 
 it('exports mastery by student and standard in the requested language', async () => {
   const fixture = await createClassOf(server, ['Ava', 'Ben']);
@@ -104,14 +133,25 @@ it('refuses an unknown time zone', async () => {
   expect(response.body.fields).toEqual({ timeZone: { code: 'invalid' } });
 });
 
-it('starts with a byte order mark and keeps an accented name in one cell', async () => {
-  const { teacher, schoolClass } = await createClassOf(server, ['Muñoz, José']);
+it('starts with a byte order mark', async () => {
+  const { teacher, schoolClass } = await createClassOf(server, []);
 
   const { text } = await teacher.get(
     `/classes/${schoolClass.id}/gradebook.csv`,
   );
 
-  expect(text).toBe('\uFEFF"Student","Average (%)"\r\n"Muñoz, José",\r\n');
+  expect(text).toBe('\uFEFF"Student","Average (%)"\r\n');
+});
+
+it('keeps an accented name with a comma in one cell', async () => {
+  const fixture = await createClassOf(server, ['Muñoz, José']);
+
+  const [, row] = await downloadRows(
+    fixture.teacher,
+    `/classes/${fixture.schoolClass.id}/gradebook.csv`,
+  );
+
+  expect(row).toEqual(['Muñoz, José', '']);
 });
 
 it.each(['=1+1', '+1', '-1+1', '@SUM(A1)'])(

@@ -80,12 +80,19 @@ describe('a crash of PostgreSQL during a burst', () => {
     return result;
   }
 
-  it('loses no acknowledged answer, and refuses the others with 503', async () => {
+  it('loses no acknowledged answer', async () => {
     const fixture = await createAnsweringClass(server, 35);
 
-    const { acknowledgedAnswers, failures } = await crashDuringBurst(fixture);
+    const { acknowledgedAnswers } = await crashDuringBurst(fixture);
 
     expectNoLostAnswer(await getStoredAnswers(fixture), acknowledgedAnswers);
+  });
+
+  it('refuses the other answers with 503', async () => {
+    const fixture = await createAnsweringClass(server, 35);
+
+    const { failures } = await crashDuringBurst(fixture);
+
     expect(new Set(failures)).toEqual(new Set([503]));
   });
 

@@ -118,14 +118,17 @@ describe('across two processes, the limit', () => {
 });
 
 describe('a lockout', () => {
-  it('refuses the right password and says when to try again', async () => {
+  it('refuses the right password', async () => {
     const response = await logIn(await createLockedOutStudent());
 
     expect(response.body.code).toBe('tooManyAttempts');
-    expect(response.body.retryAfterSeconds).toBeGreaterThan(10 * 60);
-    expect(response.headers['retry-after']).toBe(
-      String(response.body.retryAfterSeconds),
-    );
+  });
+
+  it('says when to try again', async () => {
+    const { body, headers } = await logIn(await createLockedOutStudent());
+
+    expect(body.retryAfterSeconds).toBeGreaterThan(10 * 60);
+    expect(headers['retry-after']).toBe(String(body.retryAfterSeconds));
   });
 
   it('does not affect a signed-in device', async () => {

@@ -90,17 +90,24 @@ describe('SIGTERM', () => {
     expect(await status).toBe(200);
   });
 
-  it('during a burst exits with code 0 and fails no accepted request', async () => {
+  async function stopDuringBurst() {
     const server = await spawnServerForTest(database.url);
     const fixture = await createAnsweringClass(server, 35);
-
-    const { acknowledgedAnswers, faultResult } = await answerDuringFault(
-      fixture,
-      () => server.stop('SIGTERM'),
+    const result = await answerDuringFault(fixture, () =>
+      server.stop('SIGTERM'),
     );
-    await spawnServerForTest(database.url, server.port);
+    return { ...result, fixture, port: server.port };
+  }
 
-    expect(faultResult).toBe(0);
+  it('during a burst exits with code 0', async () => {
+    expect((await stopDuringBurst()).faultResult).toBe(0);
+  });
+
+  it('during a burst fails no accepted request', async () => {
+    const { fixture, acknowledgedAnswers, port } = await stopDuringBurst();
+
+    await spawnServerForTest(database.url, port);
+
     expect(await getStoredAnswers(fixture)).toEqual(acknowledgedAnswers);
   });
 

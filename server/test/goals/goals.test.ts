@@ -3,6 +3,8 @@ import { limits } from '../../src/limits.ts';
 import { findStandard } from '../support/assessments.ts';
 import { registerStudent } from '../support/clients.ts';
 import {
+  answerSession,
+  closeAllQuestions,
   CORRECT,
   createClassOf,
   runSession,
@@ -73,6 +75,18 @@ it('has no progress without enough data', async () => {
     progressPct: null,
     isMet: false,
   });
+});
+
+it('ignores the withheld results of a live session', async () => {
+  const fixture = await createClassOf(server);
+  const session = await answerSession(fixture, [[CORRECT, CORRECT, CORRECT]], {
+    showFeedback: false,
+  });
+  await closeAllQuestions(fixture.teacher, session);
+
+  const { body } = await postGoal(fixture.student, fixture.target);
+
+  expect(body).toMatchObject({ earnedPoints: 0, masteryPct: null });
 });
 
 it('lists goals by due date, exactly as it was sent', async () => {

@@ -7,6 +7,7 @@ import {
   createOpenQuestionRun,
   getTile,
   submitResponse,
+  textQuestion,
 } from '../support/sessions.ts';
 import { connectSocket, waitForEvent } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -134,6 +135,20 @@ describe('a refused answer', () => {
     expect((await getTile(teacher, session, student)).answer).toBe('46');
   });
 
+  it('names the limit of 500 characters', async () => {
+    const { student, questionRun } = await createOpenQuestionRun(server, {
+      questions: [textQuestion],
+    });
+
+    const { body } = await submitResponse(
+      student,
+      questionRun,
+      'x'.repeat(501),
+    );
+
+    expect(body.fields).toEqual({ answer: { code: 'tooLong', limit: 500 } });
+  });
+
   it('gets 404 from a student of another class', async () => {
     const { questionRun } = await createOpenQuestionRun(server);
 
@@ -206,15 +221,20 @@ describe('the limit of 120 answers a minute', () => {
     return fixture;
   }
 
-  it('refuses the next answer and stores nothing', async () => {
+  it('says when to try again', async () => {
+    const { student, questionRun } = await createStudentAtLimit();
+
+    const response = await submitResponse(student, questionRun, '20');
+
+    expect(response.body.retryAfterSeconds).toBeGreaterThan(0);
+  });
+
+  it('does not store the next answer', async () => {
     const { teacher, student, session, questionRun } =
       await createStudentAtLimit();
 
-    const response = await submitResponse(student, questionRun, '20').expect(
-      429,
-    );
+    await submitResponse(student, questionRun, '20').expect(429);
 
-    expect(response.body.retryAfterSeconds).toBeGreaterThan(0);
     expect((await getTile(teacher, session, student)).answer).toBe('25');
   });
 

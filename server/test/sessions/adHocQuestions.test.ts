@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { limits } from '../../src/limits.ts';
 import { createTarget, findStandard } from '../support/assessments.ts';
 import { createClassWithStudent } from '../support/classes.ts';
 import { registerTeacher } from '../support/clients.ts';
 import {
+  createLiveSession,
   createOpenQuestionRun,
   getTeacherSnapshot,
   getTile,
@@ -95,6 +97,23 @@ describe('an ad hoc question', () => {
     });
 
     expect(body.question.standards).toMatchObject([{ id, code: '6.RP.A.2' }]);
+  });
+
+  it('is refused once the session has the maximum of questions', async () => {
+    const { teacher, session } = await createLiveSession(server, {
+      questions: Array(limits.maxQuestionsPerAssessment).fill({}),
+    });
+    for (
+      let count = session.questions.length;
+      count < limits.maxQuestionsPerSession;
+      count++
+    ) {
+      await postQuestion(teacher, session, { type: 'tf' }).expect(201);
+    }
+
+    const response = await postQuestion(teacher, session, { type: 'tf' });
+
+    expect(response.body.code).toBe('sessionFull');
   });
 
   it("is not stored with another teacher's target", async () => {

@@ -18,14 +18,20 @@ import { startTestServer } from '../support/testServer.ts';
 const server = await startTestServer();
 
 describe('starting a session', () => {
-  it('copies the questions in order and opens none', async () => {
+  it('copies the questions in order', async () => {
     const questions = [{ prompt: 'First' }, { prompt: 'Second' }];
-    const { teacher, session } = await createLiveSession(server, { questions });
 
-    const snapshot = await getTeacherSnapshot(teacher, session);
+    const { session } = await createLiveSession(server, { questions });
 
-    expect(snapshot.questions).toMatchObject(questions);
-    expect(snapshot.questionRuns).toEqual([]);
+    expect(session.questions).toMatchObject(questions);
+  });
+
+  it('opens no question', async () => {
+    const { teacher, session } = await createLiveSession(server);
+
+    expect((await getTeacherSnapshot(teacher, session)).questionRuns).toEqual(
+      [],
+    );
   });
 
   it('is unaffected by a later edit of the assessment', async () => {

@@ -41,7 +41,7 @@ describe('GET /sessions/live', () => {
     ]);
   });
 
-  it('gives a student the banner fields and no class aggregate', async () => {
+  it('gives a student the banner fields', async () => {
     const { student } = await createLiveSession(server, {
       questions: [{}, {}],
     });
@@ -52,9 +52,15 @@ describe('GET /sessions/live', () => {
         className: 'Period 3 Math',
         format: 'exitTicket',
         questionCount: 2,
-        assessmentId: null,
-        participation: null,
       },
+    ]);
+  });
+
+  it("withholds the teacher's fields from a student", async () => {
+    const { student } = await createLiveSession(server);
+
+    expect(await listLiveSessions(student)).toMatchObject([
+      { assessmentId: null, participation: null },
     ]);
   });
 
