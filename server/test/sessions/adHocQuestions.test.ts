@@ -131,6 +131,7 @@ describe('an ad hoc question', () => {
   it.each([
     [{ type: 'mc', choices: ['A'] }, 'choices', 'tooFewItems'],
     [{ type: 'mc', choices: ['A', ' A'] }, 'choices.1', 'duplicate'],
+    [{ type: 'mc', choices: ['\u00e9', 'e\u0301'] }, 'choices.1', 'duplicate'],
     [{ type: 'mc', choices: ['A', 'B'], correct: 'C' }, 'correct', 'invalid'],
     [{ type: 'numeric', correct: '5 cm' }, 'correct', 'invalidNumber'],
   ])('refuses %j at %s', async (question, path, code) => {

@@ -23,7 +23,7 @@ export async function getAssessment(
     and(eq(assessments.id, assessmentId), isAssessmentVisibleTo(teacherId)),
   );
   if (!assessment) {
-    throw createNotFoundError('Assessment', assessmentId);
+    throw createNotFoundError('assessment', assessmentId);
   }
   const questions = await listQuestions(db, assessmentId);
   return {

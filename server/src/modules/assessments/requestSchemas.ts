@@ -86,7 +86,6 @@ export const copyRequestSchema = z
   .object({ title: titleSchema.optional() })
   .meta({ id: 'AssessmentCopyRequest' });
 
-/** The last item of the previous page, as `<updatedAt in epoch milliseconds>_<id>`. */
 export const assessmentFiltersSchema = z.object({
   query: createTextSchema(limits.searchQueryMaxLength).optional(),
   format: assessmentFormatSchema.optional(),

@@ -11,7 +11,7 @@ function createIssue(...description: Parameters<typeof describeIssue>): Issue {
   return { code: 'custom', ...describeIssue(...description) };
 }
 
-function checkChoices({ choices }: QuestionRequest, path: Path): Issue[] {
+export function checkChoices(choices: string[], path: Path): Issue[] {
   if (choices.length < limits.minChoices) {
     return [
       { code: 'too_small', origin: 'array', minimum: limits.minChoices, path },
@@ -70,7 +70,7 @@ function checkQuestion(question: QuestionRequest, isPoll: boolean, path: Path) {
   const isScored = !isPoll && !isOpenEnded;
   const issues = checkCorrectAnswer(question, isScored, [...path, 'correct']);
   if (question.type === 'mc') {
-    issues.push(...checkChoices(question, [...path, 'choices']));
+    issues.push(...checkChoices(question.choices, [...path, 'choices']));
   }
   if (isScored && question.standardIds.length === 0) {
     issues.push(

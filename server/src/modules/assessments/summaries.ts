@@ -1,7 +1,8 @@
 import { and, count, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { indexBy } from '../../collections.ts';
 import type { Database } from '../../db/database.ts';
 import { assessments, questions, standards } from '../../db/schema/index.ts';
-import { formatCursor } from '../../http/cursor.ts';
+import { formatCursor, isAfterCursor, toPage } from '../../http/cursor.ts';
 import { matchesWords } from '../../db/textSearch.ts';
 import { listStandardsById } from '../standards/queries.ts';
 import { matchesStandard } from '../standards/search.ts';
@@ -45,29 +46,30 @@ export async function listAssessmentSummaries(
         query ? await matchesAssessment(db, query) : undefined,
         format && eq(assessments.format, format),
         kind && eq(assessments.kind, kind),
-        cursor &&
-          sql`(${assessments.updatedAt}, ${assessments.id}) < (${cursor.instant}, ${cursor.id})`,
+        isAfterCursor(cursor, assessments.updatedAt, assessments.id),
       ),
     )
     .orderBy(desc(assessments.updatedAt), desc(assessments.id))
     .limit(PAGE_SIZE + 1);
-  const page = rows.slice(0, PAGE_SIZE);
+  const { items, nextCursor } = toPage(rows, PAGE_SIZE, row =>
+    formatCursor(row.updatedAt, row.id),
+  );
   const questionCounts = await countQuestions(
     db,
-    page.map(row => row.id),
+    items.map(row => row.id),
   );
   const tags = await listStandardsById(
     db,
-    page.flatMap(row => row.standardIds),
+    items.flatMap(row => row.standardIds),
   );
-  const tagsById = new Map(tags.map(tag => [tag.id, tag]));
-  const lastRow = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
+  const tagsById = indexBy(tags, tag => tag.id);
+
   return {
-    items: page.map(row => ({
+    items: items.map(row => ({
       ...row,
       questionCount: questionCounts.get(row.id) ?? 0,
       standards: row.standardIds.flatMap(id => tagsById.get(id) ?? []),
     })),
-    nextCursor: lastRow ? formatCursor(lastRow.updatedAt, lastRow.id) : null,
+    nextCursor,
   };
 }

@@ -2,7 +2,11 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { assessments, sessions } from '../../db/schema/index.ts';
-import { ApiError, createNotFoundError } from '../../http/apiError.ts';
+import {
+  ApiError,
+  createInvalidFieldError,
+  createNotFoundError,
+} from '../../http/apiError.ts';
 import { requireShareOrg } from '../orgs/sharing.ts';
 import { findTaggableStandardIds } from '../standards/access.ts';
 import { replaceQuestions } from './questions.ts';
@@ -27,11 +31,10 @@ async function requireTaggableStandards(
   questions.forEach(({ standardIds }, index) => {
     const unknownId = standardIds.find(id => !taggableIds.has(id));
     if (unknownId) {
-      const path = `questions.${index}.standardIds`;
-      throw new ApiError(
-        'invalidInput',
-        `${path}: ${unknownId} is neither a catalog standard nor a target of the owner`,
-        { fields: { [path]: { code: 'invalid' } } },
+      throw createInvalidFieldError(
+        `questions.${index}.standardIds`,
+        { code: 'invalid' },
+        `${unknownId} is neither a catalog standard nor a target of the owner`,
       );
     }
   });
@@ -65,7 +68,7 @@ async function lockOwnAssessment(
     )
     .for('update');
   if (!assessment) {
-    throw createNotFoundError('Assessment', assessmentId);
+    throw createNotFoundError('assessment', assessmentId);
   }
   return assessment;
 }
@@ -135,7 +138,7 @@ export function deleteAssessment(
     if (liveSessionCount > 0) {
       throw new ApiError(
         'assessmentLive',
-        `Assessment ${assessmentId} has a live session`,
+        `assessment ${assessmentId} has a live session`,
       );
     }
     await tx.delete(assessments).where(eq(assessments.id, assessmentId));

@@ -6,8 +6,8 @@ import {
   idSchema,
   storableStringSchema,
 } from '../../http/schemas.ts';
-import { describeIssue } from '../../http/validation.ts';
 import { limits } from '../../limits.ts';
+import { checkChoices } from '../assessments/rules.ts';
 import { questionTypeSchema } from '../assessments/schemas.ts';
 import { launchModeSchema } from './schemas.ts';
 
@@ -54,28 +54,10 @@ export const adHocQuestionInputSchema = z
       .optional(),
   })
   .superRefine(({ type, choices = [] }, context) => {
-    if (type !== 'mc') {
-      return;
-    }
-    if (choices.length < limits.minChoices) {
-      context.addIssue({
-        code: 'too_small',
-        origin: 'array',
-        minimum: limits.minChoices,
-        path: ['choices'],
-      });
-    }
-    const index = choices.findIndex(
-      (choice, choiceIndex) => choices.indexOf(choice) < choiceIndex,
-    );
-    if (index >= 0) {
-      context.addIssue({
-        code: 'custom',
-        ...describeIssue('duplicate', 'repeats an earlier choice', [
-          'choices',
-          index,
-        ]),
-      });
+    if (type === 'mc') {
+      checkChoices(choices, ['choices']).forEach(issue =>
+        context.addIssue(issue),
+      );
     }
   })
   .meta({ id: 'AdHocQuestionInput' });
@@ -84,7 +66,7 @@ export const sessionQuestionUpdateSchema = z
   .object({
     correct: createRequiredTextSchema(limits.acceptedAnswerMaxLength)
       .nullish()
-      .describe('The new key. Null restores originalCorrect.'),
+      .describe('The new correct answer. Null restores originalCorrect.'),
     isExcluded: z.boolean().optional(),
   })
   .meta({ id: 'SessionQuestionUpdate' });

@@ -89,7 +89,7 @@ export const sessionQuestionRoutes = [
   defineRoute({
     method: 'patch',
     path: '/session-questions/:id',
-    summary: "Change a question's key, or exclude it from scores",
+    summary: "Change a question's correct answer, or exclude it from scores",
     access: 'teacher',
     params: idParamsSchema,
     body: sessionQuestionUpdateSchema,

@@ -62,7 +62,9 @@ const studentQuestionSchema = z
       ),
     isClosedBeforeJoin: z
       .boolean()
-      .describe('Such a question is left out of the score.'),
+      .describe(
+        'Also true if it ran while the student was removed. Such a question is left out of the score.',
+      ),
     previousAnswer: z
       .string()
       .nullable()

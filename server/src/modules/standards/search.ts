@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { standards } from '../../db/schema/index.ts';
 import { matchesWholeWords, matchesWords } from '../../db/textSearch.ts';
 import type { AuthenticatedUser } from '../../http/authentication.ts';
+import { toPage } from '../../http/cursor.ts';
 import { isSelectableBy } from './access.ts';
 import { toCodeKey } from './codeKeys.ts';
 import { listGradeValues } from './grades.ts';
@@ -54,10 +55,9 @@ export async function searchStandards(
     )
     .offset(cursor)
     .limit(PAGE_SIZE + 1);
-  return {
-    items: rows
-      .slice(0, PAGE_SIZE)
-      .map(row => ({ ...row, isRecent: recentIds.includes(row.id) })),
-    nextCursor: rows.length > PAGE_SIZE ? String(cursor + PAGE_SIZE) : null,
-  };
+  return toPage(
+    rows.map(row => ({ ...row, isRecent: recentIds.includes(row.id) })),
+    PAGE_SIZE,
+    () => String(cursor + PAGE_SIZE),
+  );
 }

@@ -67,7 +67,7 @@ export async function updateTarget(
       .returning(standardColumns),
   );
   if (!target) {
-    throw createNotFoundError('Target', targetId);
+    throw createNotFoundError('target', targetId);
   }
   return target;
 }
@@ -84,7 +84,7 @@ export async function deleteTarget(
     .where(and(eq(standards.id, targetId), isActiveTargetOf(teacherId)))
     .returning({ id: standards.id });
   if (rows.length === 0) {
-    throw createNotFoundError('Target', targetId);
+    throw createNotFoundError('target', targetId);
   }
 }
 
