@@ -113,6 +113,20 @@ async function compareProgress(history, fixture, studentIndex: number) {
   }
 }
 
+async function compareClassAverage(history, fixture, studentIndex: number) {
+  const endedCount =
+    fixture.sessions.length - (history.lastSessionState === 'live' ? 1 : 0);
+  const mean = getMean(
+    [...Array(endedCount).keys()].map(sessionIndex =>
+      getExpectedScore(history, studentIndex, sessionIndex),
+    ),
+  );
+  const { body } = await fixture.students[studentIndex].get('/classes');
+  expect(body.items).toMatchObject([
+    { averagePct: mean === null ? null : expect.closeTo(mean, 9) },
+  ]);
+}
+
 it(
   'agrees with a plain calculation over random histories',
   async () => {
@@ -135,6 +149,9 @@ it(
       await compareClassMastery(history, fixture, enrolledIndexes);
       for (const index of studentIndexes) {
         await compareProgress(history, fixture, index);
+      }
+      for (const index of enrolledIndexes) {
+        await compareClassAverage(history, fixture, index);
       }
     });
 

@@ -7,3 +7,4 @@ export * from './infrastructure.ts';
 export * from './orgs.ts';
 export * from './sessions.ts';
 export * from './standards.ts';
+export * from './storedScores.ts';

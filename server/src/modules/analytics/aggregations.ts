@@ -42,7 +42,7 @@ const latestQuestions = sql`(
   order by question.closed_at desc, question.position desc
 )`;
 
-const participantScores = sql`
+export const participantScores = sql`
   select
     session_id as "sessionId",
     student_id as "studentId",
@@ -134,17 +134,6 @@ export const sessionAverages = selectRows<SessionAverage>(sql`
   select "sessionId", count(*) as "participantCount", avg("scorePct") as "averagePct"
   from (${participantScores}) score
   group by "sessionId"`);
-
-/** The mean of the scores in each class's ended sessions. Those of live sessions have a null `classId`. */
-export const classAverages = selectRows<{
-  classId: string | null;
-  averagePct: number | null;
-}>(sql`
-  select
-    (select class_id from sessions where id = "sessionId" and state = 'ended') as "classId",
-    avg("scorePct") as "averagePct"
-  from (${participantScores}) score
-  group by "classId"`);
 
 /** The scored questions that earned a participant 0 because they did not answer. */
 export const unansweredResults = selectRows<{

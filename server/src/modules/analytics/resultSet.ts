@@ -11,30 +11,46 @@ interface ScopeFilter extends SessionFilter {
   needsStandardIds?: boolean;
 }
 
-/** A teacher sees one class's enrolled students; a student sees only their own history. */
+/**
+ * A teacher sees one class's enrolled students, and a student only their own
+ * history. The server sees every participant of an ended session.
+ */
 export type ResultScope = ScopeFilter &
   (
     | { viewer: 'teacher'; classId: string; studentId?: string }
     | { viewer: 'student'; studentId: string; classId?: string }
+    | {
+        viewer: 'server';
+        sessionIds: string[];
+        classId?: never;
+        studentId?: never;
+      }
   );
+
+function matchViewer(scope: ResultScope) {
+  switch (scope.viewer) {
+    case 'teacher':
+      return sql`${sessions.state} <> 'draft'`;
+    case 'student':
+      return sql`(${sessions.state} = 'ended' or ${sessions.showFeedback})
+        and ${sessions.classId} = any(array(
+          select class_id from enrollments where student_id = ${scope.studentId}
+        ))`;
+    case 'server':
+      return sql`${sessions.state} = 'ended'`;
+  }
+}
 
 /** The condition on `sessions` for the sessions whose results `scope` includes. */
 export function matchSessions(scope: ResultScope) {
   const { classId, sessionIds, standardId, from, to, kind } = scope;
-  const matchViewer =
-    scope.viewer === 'teacher'
-      ? sql`${sessions.state} <> 'draft'`
-      : sql`(${sessions.state} = 'ended' or ${sessions.showFeedback})
-          and ${sessions.classId} = any(array(
-            select class_id from enrollments where student_id = ${scope.studentId}
-          ))`;
   const matchStandard = sql`exists (
     select from session_questions question
     join session_question_standards tag on tag.question_id = question.id
     where question.session_id = ${sessions.id} and tag.standard_id = ${standardId}
   )`;
   return and(
-    matchViewer,
+    matchViewer(scope),
     classId ? eq(sessions.classId, classId) : undefined,
     sessionIds && inArray(sessions.id, sessionIds),
     standardId ? matchStandard : undefined,
@@ -90,7 +106,7 @@ function selectScoredQuestions({ standardId, needsStandardIds }: ResultScope) {
  * LATERAL evaluates one session at a time through indexes, so the cost is
  * linear in the sessions selected, whatever the tables' sizes and statistics.
  */
-function selectResults(scope: ResultScope) {
+export function selectResults(scope: ResultScope) {
   const isAnswered = sql`question.id = any(participant.answered_ids)`;
   const isWithinGap = isWithinEnrollmentGap(
     { classId: sessions.classId, studentId: sql`participant.student_id` },

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.ts';
-import { classAverages, sessionScores } from './aggregations.ts';
+import { sessionScores } from './aggregations.ts';
 import { aggregateResults } from './resultSet.ts';
 
 /** The score in an ended session, or null without a response or a scored question. */
@@ -14,16 +14,4 @@ export async function getStudentSessionScore(
     { sessionScores },
   );
   return figures.sessionScores.find(score => score.scorePct !== null) ?? null;
-}
-
-/** The mean of the student's scores in ended sessions, by class id. */
-export async function getStudentClassAverages(db: Database, studentId: string) {
-  const figures = await aggregateResults(
-    db,
-    { viewer: 'student', studentId },
-    { classAverages },
-  );
-  return new Map(
-    figures.classAverages.map(row => [row.classId, row.averagePct]),
-  );
 }

@@ -18,7 +18,7 @@ import {
   users,
 } from '../../db/schema/index.ts';
 import { requireRow } from '../../http/apiError.ts';
-import { getStudentClassAverages } from '../analytics/studentScores.ts';
+import { getStudentClassAverages } from '../analytics/storedScores.ts';
 import { isEnrolledIn, isEnrolledStudent, isOwnedClass } from './access.ts';
 
 /** Joins an `enrollments` row to the student's unresolved `flags` in that class. */

@@ -1,6 +1,7 @@
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import { sessions } from '../../db/schema/index.ts';
+import { insertStoredScores } from '../analytics/storedScores.ts';
 import { getDeadline, getEarliestLiveStart } from './deadline.ts';
 import { prepareClassEvent } from './notifications.ts';
 import { lockSessions } from './queries.ts';
@@ -29,6 +30,7 @@ export async function endLiveSession(
       .update(sessions)
       .set({ state: 'ended', endedAt: clock.now() })
       .where(eq(sessions.id, session.id));
+    await insertStoredScores(tx, [session.id]);
     return {
       closedRuns,
       publish: await prepareClassEvent(context, tx, session, 'sessionEnded'),

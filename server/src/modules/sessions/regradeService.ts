@@ -7,6 +7,7 @@ import {
   sessionQuestions,
 } from '../../db/schema/index.ts';
 import { ApiError } from '../../http/apiError.ts';
+import { updateStoredScores } from '../analytics/storedScores.ts';
 import { parseAnswer } from '../responses/parseAnswer.ts';
 import { isQuestionScored, scoreAnswer } from '../scoring/index.ts';
 import type {
@@ -105,6 +106,7 @@ async function regradeQuestion(
       })
       .where(eq(sessionQuestions.id, questionId));
     await rescoreResponses(tx, changed, runIds, distinctAnswers);
+    await updateStoredScores(tx, session.id);
     return {
       result: await getSessionQuestion(tx, questionId),
       publish: await prepareClassEvent(context, tx, session, 'sessionUpdated'),
