@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStyles, radius, sizes, spacing, useTheme } from '../theme';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 export function FloatingTabBar({
   state,
@@ -14,7 +15,8 @@ export function FloatingTabBar({
   const styles = useStyles();
   const bottom = Math.max(insets.bottom - spacing.sm, spacing.md);
   return (
-    <View style={[styles.host, { bottom }]}>
+    <View style={[styles.host, { paddingBottom: bottom }]}>
+      <TabBarBackdrop height={bottom + sizes.tabBar + spacing.lg} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title = route.name, tabBarIcon } =
@@ -61,8 +63,11 @@ export function FloatingTabBar({
 const useStyles = createStyles(({ colors, shadows }) => ({
   host: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

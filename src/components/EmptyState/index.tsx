@@ -40,5 +40,5 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xxl },
-  text: { width: '100%', maxWidth: 320 },
+  text: { width: '100%', maxWidth: 300 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { OfflineNotice } from '../Notice';
 import { Column, Row } from '../Stack';
@@ -15,12 +16,18 @@ interface LargeHeaderProps {
 
 /** The header of a tab screen. It goes first in the body and scrolls with it. */
 export function LargeHeader({ title, overline, action }: LargeHeaderProps) {
+  const { isCompact } = useLayout();
   return (
     <Column gap="md" style={styles.header}>
-      <Row gap="sm" justify="space-between" isWrapping style={styles.row}>
+      <Row
+        gap="sm"
+        justify="space-between"
+        isWrapping={isCompact}
+        style={styles.row}
+      >
         <View style={styles.titles}>
           {overline ? (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={isCompact ? 2 : 1}>
               {overline}
             </Text>
           ) : null}

@@ -1,8 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
+
+/** Above this text scale, a descriptive label is wider than the field. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface SearchFieldProps {
   label: string;
@@ -12,11 +16,12 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <TextField
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={fontScale > MAX_LABEL_FONT_SCALE ? t('search') : label}
       icon={Search}
       value={value}
       onChangeText={onChangeText}

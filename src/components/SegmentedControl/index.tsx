@@ -64,7 +64,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radius.field - 2,
   },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },

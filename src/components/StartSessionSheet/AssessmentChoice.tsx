@@ -1,7 +1,9 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAssessments } from '../../hooks/queries/useAssessments';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
+import { Button } from '../Button';
 import { FormatIcon } from '../FormatIcon';
 import { ListRow } from '../ListRow';
 import type { QueryStatus } from '../QueryState';
@@ -44,14 +46,19 @@ export function FixedAssessment({
 interface AssessmentChoiceProps {
   source: SessionSource | undefined;
   onChange: (source: SessionSource) => void;
+  onCreate: () => void;
 }
 
-export function AssessmentChoice({ source, onChange }: AssessmentChoiceProps) {
-  const { t } = useTranslation('live');
+export function AssessmentChoice({
+  source,
+  onChange,
+  onCreate,
+}: AssessmentChoiceProps) {
+  const { t } = useTranslation(['live', 'assessments']);
   const describeSource = useDescribeSource();
   const { text, setText, query } = useSearchQuery();
   const assessmentsQuery = useAssessments({ query });
-  const assessmentCount = useAssessments().data?.length ?? 0;
+  const assessmentCount = useAssessments().data?.length;
 
   function renderRow(item: SessionSource) {
     return (
@@ -66,7 +73,7 @@ export function AssessmentChoice({ source, onChange }: AssessmentChoiceProps) {
 
   return (
     <Column gap="xs">
-      {assessmentCount > RECENT_COUNT && (
+      {assessmentCount !== undefined && assessmentCount > RECENT_COUNT && (
         <SearchField
           label={t('start.search')}
           value={text}
@@ -93,6 +100,15 @@ export function AssessmentChoice({ source, onChange }: AssessmentChoiceProps) {
         </InlineQueryState>
         {renderRow(null)}
       </View>
+      {assessmentCount === 0 && (
+        <Button
+          size="small"
+          variant="secondary"
+          icon={Plus}
+          label={t('assessments:empty.title')}
+          onPress={onCreate}
+        />
+      )}
     </Column>
   );
 }

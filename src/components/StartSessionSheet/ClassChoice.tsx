@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import type { Class } from '../../hooks/queries/useClasses';
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
-import { Notice } from '../Notice';
 import type { QueryStatus } from '../QueryState';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -27,7 +26,7 @@ export function ClassChoice({
   function renderClasses(classes: Class[]) {
     const selectedClass = classes.find(({ id }) => id === classId);
     if (classes.length === 0) {
-      return <Notice message={t('start.noClasses')} />;
+      return null;
     }
     if (selectedClass && (isFixed || classes.length === 1)) {
       const count = selectedClass.studentCount;

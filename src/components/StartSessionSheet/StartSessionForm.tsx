@@ -11,6 +11,7 @@ import { showErrorToast } from '../../store/toastStore';
 import { Button } from '../Button';
 import { ErrorNotice, OfflineNotice } from '../Notice';
 import { Sheet } from '../Sheet';
+import { AddClassPrompt } from './AddClassPrompt';
 import { AssessmentChoice, FixedAssessment } from './AssessmentChoice';
 import { ClassChoice } from './ClassChoice';
 import { LiveSessionConflictSheet } from './LiveSessionConflictSheet';
@@ -20,6 +21,7 @@ import {
   type SessionOptions,
   type SessionSource,
 } from './sessionOptions';
+import { UnsavedDraftNotice } from './UnsavedDraftNotice';
 import { useDefaultSource } from './useDefaultSource';
 
 export interface StartSessionSheetProps {
@@ -58,6 +60,11 @@ export function StartSessionForm({
     setIsConflictVisible(false);
     onClose();
     navigation.navigate('LiveSession', { sessionId });
+  }
+
+  function openEditor(assessmentId?: string) {
+    onClose();
+    navigation.navigate('AssessmentEditor', { assessmentId });
   }
 
   function submitChoices(replacedSessionId?: string) {
@@ -106,6 +113,7 @@ export function StartSessionForm({
         title={t('startSession')}
         footer={footer}
       >
+        <AddClassPrompt isVisible={classes?.length === 0} />
         <ClassChoice
           query={{ ...classesQuery, data: classes }}
           classId={classId}
@@ -115,7 +123,17 @@ export function StartSessionForm({
         {preset.assessmentId ? (
           <FixedAssessment query={defaultSource} />
         ) : (
-          <AssessmentChoice source={source} onChange={setChosenSource} />
+          <AssessmentChoice
+            source={source}
+            onChange={setChosenSource}
+            onCreate={openEditor}
+          />
+        )}
+        {source && (
+          <UnsavedDraftNotice
+            assessmentId={source.id}
+            onOpenEditor={openEditor}
+          />
         )}
         <OptionFields
           options={options}

@@ -65,7 +65,7 @@ export function StartButton({
   return (
     <>
       <Button
-        variant="accent"
+        variant={values.questions.length > 0 ? 'accent' : 'secondary'}
         icon={Play}
         label={t('startSession')}
         isLoading={isSaving}

@@ -57,11 +57,7 @@ export function SharedLibraryScreen() {
       title={t('assessments:filters.noMatchTitle')}
       message={t('assessments:filters.noMatchMessage')}
     >
-      <Button
-        variant="secondary"
-        label={t('assessments:filters.clear')}
-        onPress={clearFilters}
-      />
+      <Button label={t('assessments:filters.clear')} onPress={clearFilters} />
     </EmptyState>
   ) : (
     <EmptyState
