@@ -1,4 +1,4 @@
-import { summarizeTrend, toTrendPoints } from './trend';
+import { getMovingAverages, summarizeTrend, toTrendPoints } from './trend';
 
 function buildPoints(...percents: (number | null)[]) {
   const sessions = percents.map(percent => ({
@@ -26,4 +26,10 @@ it('subtracts the mean of the first 3 points from that of the last 3', () => {
   const points = buildPoints(10, 20, 30, 100, 40, 50, 60);
 
   expect(summarizeTrend(points).changePct).toBe(30);
+});
+
+it('averages each point with its neighbours, which are fewer at the ends', () => {
+  expect(getMovingAverages(buildPoints(0, 60, 30, 90), 1)).toEqual([
+    30, 30, 60, 60,
+  ]);
 });

@@ -34,3 +34,13 @@ export function summarizeTrend(points: TrendPoint[]) {
       : null,
   };
 }
+
+/** For each point, the mean of the points within `radius` indexes of it. */
+export function getMovingAverages(
+  points: TrendPoint[],
+  radius: number,
+): number[] {
+  return points.map((_, index) =>
+    getMean(points.slice(Math.max(0, index - radius), index + radius + 1)),
+  );
+}

@@ -74,6 +74,7 @@ export function AnswerInput({
         // autoFocus applies only on mount, and hardware keys need the focus.
         key={String(isDisabled)}
         autoFocus={!isDisabled}
+        placeholder={fieldProps.label}
         showSoftInputOnFocus={false}
         // The keypad edits the end of the text, so the caret stays there.
         selection={{ start: value.length, end: value.length }}
@@ -83,6 +84,7 @@ export function AnswerInput({
           styles.number,
           isShort && styles.shortField,
           value.length > 14 && styles.longNumber,
+          value === '' && styles.placeholder,
         ]}
       />
     );
@@ -115,5 +117,6 @@ const styles = StyleSheet.create({
     fontSize: 24,
   },
   longNumber: { fontSize: 17 },
+  placeholder: { fontFamily: fonts.medium, fontSize: 17 },
   text: { maxHeight: 132, fontSize: 17 },
 });

@@ -57,7 +57,7 @@ export function SkillField({ targetPct }: { targetPct: number }) {
           {skills.slice(0, SHORTCUT_COUNT).map(skill => (
             <Chip
               key={skill.standardId}
-              label={skill.code}
+              label={skill.description}
               isSelected={isSelected(skill)}
               onPress={() => input.onChange(skill)}
             />

@@ -6,6 +6,7 @@ import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
 interface HeroRingCardProps {
+  /** Null leaves out the ring. */
   percent: number | null;
   title: string;
   caption: string;
@@ -24,16 +25,22 @@ export function HeroRingCard({ percent, title, caption }: HeroRingCardProps) {
         role="group"
         aria-label={[...labelParts, caption].join(', ')}
       >
-        <ProgressRing
-          percent={percent}
-          size={84}
-          color={colors.accent}
-          trackColor={colors.heroTrack}
-        >
-          <Text variant="title" color={colors.onHero} maxFontSizeMultiplier={1}>
-            {figure}
-          </Text>
-        </ProgressRing>
+        {percent !== null && (
+          <ProgressRing
+            percent={percent}
+            size={84}
+            color={colors.accent}
+            trackColor={colors.heroTrack}
+          >
+            <Text
+              variant={figure.length > 3 ? 'heading' : 'title'}
+              color={colors.onHero}
+              maxFontSizeMultiplier={1}
+            >
+              {figure}
+            </Text>
+          </ProgressRing>
+        )}
         <Column isFlexible>
           <Text variant="heading" color={colors.onHero}>
             {title}

@@ -3,11 +3,13 @@ import { Circle, G, Line, Path, type PathProps } from 'react-native-svg';
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
 import { Area } from 'victory-native/lib/components/victory-primitives/area';
 import { useTheme } from '../../theme';
-import type { TrendPoint } from '../../utils/trend';
+import { getMovingAverages, type TrendPoint } from '../../utils/trend';
 import { getPointX, getPointY, PLOT_HEIGHT, PLOT_PADDING } from './geometry';
 
 export const GRID_PERCENTS = [100, 50, 0];
-const MIN_MARKER_SPACING = 10;
+/** A line through more points than this is too jagged to show a trend, so it follows their moving average. */
+const MAX_CONNECTED_POINT_COUNT = 20;
+const AVERAGE_RADIUS_RATIO = 0.1;
 
 /** Victory's own path adds accessibility props, but the chart has one label as a whole. */
 function DecorativePath({ d, style }: { d?: string; style?: PathProps }) {
@@ -23,7 +25,11 @@ export const TrendPlot = memo(function TrendPlotContent({
   width: number;
 }) {
   const { colors } = useTheme();
-  const isDense = width / points.length < MIN_MARKER_SPACING;
+  const isDense = points.length > MAX_CONNECTED_POINT_COUNT;
+  const linePercents = getMovingAverages(
+    points,
+    isDense ? Math.round(points.length * AVERAGE_RADIUS_RATIO) : 0,
+  );
   return (
     <>
       {GRID_PERCENTS.map(percent => (
@@ -45,28 +51,28 @@ export const TrendPlot = memo(function TrendPlotContent({
           height={PLOT_HEIGHT}
           padding={PLOT_PADDING}
           domain={{ x: [0, points.length - 1], y: [0, 100] }}
-          data={points.map(({ percent }, x) => ({ x, y: percent, y0: 0 }))}
+          data={linePercents.map((y, x) => ({ x, y, y0: 0 }))}
           style={{
             data: {
               fill: colors.accent,
               fillOpacity: 0.2,
               stroke: colors.primary,
-              strokeWidth: isDense ? 1.25 : 2.5,
+              strokeWidth: 2.5,
               strokeLinejoin: 'round',
             },
           }}
         />
       )}
-      {!isDense &&
-        points.map(({ id, percent }, index) => (
-          <Circle
-            key={id}
-            cx={getPointX(index, points.length, width)}
-            cy={getPointY(percent)}
-            r={3}
-            fill={colors.primary}
-          />
-        ))}
+      {points.map(({ id, percent }, index) => (
+        <Circle
+          key={id}
+          cx={getPointX(index, points.length, width)}
+          cy={getPointY(percent)}
+          r={isDense ? 2 : 3}
+          opacity={isDense ? 0.3 : 1}
+          fill={colors.primary}
+        />
+      ))}
     </>
   );
 });

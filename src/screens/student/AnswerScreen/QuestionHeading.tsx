@@ -16,6 +16,8 @@ import {
 
 /** A longer prompt is set smaller, to leave room for the answer. */
 const LARGE_PROMPT_MAX_LENGTH = 160;
+/** A longer prompt is a passage, which is tiring to read in bold. */
+const BOLD_PROMPT_MAX_LENGTH = 300;
 
 interface QuestionHeadingProps {
   question: StudentQuestion;
@@ -33,6 +35,8 @@ export function QuestionHeading({
   const { isShort } = useLayout();
   const isLarge =
     isAnswerable && !isShort && prompt.length <= LARGE_PROMPT_MAX_LENGTH;
+  const smallVariant =
+    prompt.length <= BOLD_PROMPT_MAX_LENGTH ? 'heading' : 'bodyLarge';
 
   useEffect(() => {
     if (isAnswerable) {
@@ -63,7 +67,7 @@ export function QuestionHeading({
         </Row>
       </Row>
       {prompt ? (
-        <Text variant={isLarge ? 'title' : 'heading'} role="heading">
+        <Text variant={isLarge ? 'title' : smallVariant} role="heading">
           {prompt}
         </Text>
       ) : null}

@@ -101,4 +101,4 @@ export function GoalCard({ goal, onPress }: GoalCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ code: { flexShrink: 1 } });
+const styles = StyleSheet.create({ code: { maxWidth: '100%' } });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { GoalSheet } from '../../../components/GoalSheet';
+import { GoalSuggestionCard } from '../../../components/GoalSuggestionCard';
 import { LargeHeader } from '../../../components/LargeHeader';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -18,7 +19,6 @@ import {
   type GoalValues,
 } from '../../../utils/goals';
 import { GoalCard } from './GoalCard';
-import { SuggestionCard } from './SuggestionCard';
 
 export function GoalsScreen() {
   const { t } = useTranslation(['goals', 'common']);
@@ -77,7 +77,7 @@ export function GoalsScreen() {
         }
         footer={
           suggestedSkill && (
-            <SuggestionCard
+            <GoalSuggestionCard
               skill={suggestedSkill}
               onPress={() => setEditedValues(createGoalValues(suggestedSkill))}
             />

@@ -1,13 +1,10 @@
-import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
 import { ExpandableRows } from '../../../components/ExpandableRows';
+import { GoalSuggestionCard } from '../../../components/GoalSuggestionCard';
 import { MasteryRow } from '../../../components/MasteryRow';
 import { SectionCard } from '../../../components/SectionCard';
 import { useGoals } from '../../../hooks/queries/useGoals';
 import type { Schemas } from '../../../services/api';
-import { spacing } from '../../../theme';
 import { findSuggestedSkill } from '../../../utils/goals';
 
 const INITIAL_SKILL_COUNT = 8;
@@ -25,29 +22,25 @@ function compareSkills(first: Mastery, second: Mastery) {
 }
 
 export function SkillsCard({ skills, onCreateGoal }: SkillsCardProps) {
-  const { t } = useTranslation(['progress', 'goals']);
+  const { t } = useTranslation('progress');
   const goals = useGoals().data;
   const suggestedSkill = goals && findSuggestedSkill(skills, goals);
   return (
-    <SectionCard title={t('skills')}>
-      <ExpandableRows
-        items={[...skills].sort(compareSkills)}
-        initialCount={INITIAL_SKILL_COUNT}
-        getKey={skill => skill.standardId}
-        renderItem={skill => <MasteryRow mastery={skill} />}
-      />
+    <>
+      <SectionCard title={t('skills')}>
+        <ExpandableRows
+          items={[...skills].sort(compareSkills)}
+          initialCount={INITIAL_SKILL_COUNT}
+          getKey={skill => skill.standardId}
+          renderItem={skill => <MasteryRow mastery={skill} />}
+        />
+      </SectionCard>
       {suggestedSkill && (
-        <Button
-          label={t('goals:suggestion.action', { code: suggestedSkill.code })}
-          variant="secondary"
-          size="small"
-          icon={Target}
+        <GoalSuggestionCard
+          skill={suggestedSkill}
           onPress={() => onCreateGoal(suggestedSkill)}
-          style={styles.button}
         />
       )}
-    </SectionCard>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ button: { marginBottom: spacing.sm } });

@@ -8,6 +8,9 @@ export function countConnected({ students }: SessionOutline): number {
 /** "27 of 30 here" */
 export function usePresenceText(outline: SessionOutline): string {
   const { t } = useTranslation('live');
+  if (outline.students.length === 0) {
+    return t('noPresence');
+  }
   return t('presence', {
     connectedCount: countConnected(outline),
     enrolledCount: outline.students.length,

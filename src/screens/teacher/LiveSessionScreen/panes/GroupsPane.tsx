@@ -45,6 +45,7 @@ function GroupCard({ view, group, onSelectStudent }: GroupCardProps) {
           <Text
             variant="bodyStrong"
             role="heading"
+            numberOfLines={3}
             aria-label={`${title}, ${t(`states.${state}`)}`}
           >
             {title}

@@ -1,19 +1,22 @@
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Text } from '../../../components/Text';
-import { TipHeading } from '../../../components/TipHeading';
-import { formatPercent } from '../../../i18n/format';
-import type { Schemas } from '../../../services/api';
-import { getSuggestedTargetPct } from '../../../utils/goals';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { TipHeading } from '../TipHeading';
+import { formatPercent } from '../../i18n/format';
+import type { Schemas } from '../../services/api';
+import { getSuggestedTargetPct } from '../../utils/goals';
 
-interface SuggestionCardProps {
+interface GoalSuggestionCardProps {
   skill: Schemas['Mastery'];
   onPress: () => void;
 }
 
-export function SuggestionCard({ skill, onPress }: SuggestionCardProps) {
+export function GoalSuggestionCard({
+  skill,
+  onPress,
+}: GoalSuggestionCardProps) {
   const { t } = useTranslation('goals');
 
   return (
