@@ -1,1 +1,0 @@
-CREATE INDEX "responses_latest" ON "responses" USING btree ("question_run_id","student_id","is_correct") WHERE not "responses"."is_superseded";
