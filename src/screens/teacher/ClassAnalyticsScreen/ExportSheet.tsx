@@ -23,7 +23,7 @@ interface ExportSheetProps {
   className: string;
 }
 
-/** Stays open under the share sheet: on iOS, closing a modal also dismisses what it presents. */
+/** Only the teacher closes it: on iOS, closing it while the share sheet is still leaving strands an empty modal. */
 export function ExportSheet({
   isVisible,
   onClose,
@@ -58,15 +58,12 @@ export function ExportSheet({
               ) : undefined
             }
             onPress={() =>
-              csvExport.mutate(
-                {
-                  url,
-                  id: classId,
-                  filterQuery,
-                  fileName: `${className} - ${t(`export.${name}.title`)}`,
-                },
-                { onSuccess: closeSheet },
-              )
+              csvExport.mutate({
+                url,
+                id: classId,
+                filterQuery,
+                fileName: `${className} - ${t(`export.${name}.title`)}`,
+              })
             }
           />
         ))}

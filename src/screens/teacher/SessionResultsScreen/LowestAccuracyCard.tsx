@@ -1,4 +1,3 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,9 +7,10 @@ import { FlagAllButton } from '../../../components/FlagAllButton';
 import { Sheet } from '../../../components/Sheet';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { TipHeading } from '../../../components/TipHeading';
 import { useFlags } from '../../../hooks/queries/useFlags';
 import type { Schemas } from '../../../services/api';
-import { spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatAnswer, isTypedAnswer } from '../../../utils/answers';
 import { StudentRows } from './StudentList';
 
@@ -25,7 +25,7 @@ export function LowestAccuracyCard({
   onSelectStudent,
 }: LowestAccuracyCardProps) {
   const { t } = useTranslation('analytics');
-  const { colors } = useTheme();
+
   const [isGroupVisible, setIsGroupVisible] = useState(false);
   const { classId } = session;
   const openFlags = useFlags({ classId, isResolved: false }).data;
@@ -43,12 +43,7 @@ export function LowestAccuracyCard({
     : t('reteach.chose', values);
   return (
     <Card variant="accentSoft" style={styles.card}>
-      <Row gap="sm">
-        <Lightbulb size={19} color={colors.text} />
-        <Text variant="bodyStrong" role="heading" style={styles.title}>
-          {t('reteach.title')}
-        </Text>
-      </Row>
+      <TipHeading title={t('reteach.title')} />
       <Text numberOfLines={6}>{summary}</Text>
       {question.prompt ? (
         <Text variant="caption" isSecondary numberOfLines={2}>
