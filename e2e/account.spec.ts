@@ -1,10 +1,6 @@
 import { createStudent, createTeacher, expect, test } from './harness';
-import {
-  getAccountTab,
-  getField,
-  pressButton,
-  signIn,
-} from './support/accounts';
+import { getAccountTab, signIn } from './support/accounts';
+import { getField, pressButton } from './support/interactions';
 
 async function openAccountTab(openDevice, account) {
   const device = await openDevice(account);

@@ -1,5 +1,4 @@
 import { expect, test } from './harness';
-import { pressButton } from './support/accounts';
 import {
   createClassOf,
   openClassAnalytics,
@@ -8,6 +7,7 @@ import {
   pressRow,
   runSession,
 } from './support/analytics';
+import { pressButton } from './support/interactions';
 
 const CORRECT = '25';
 const WRONG = '10';

@@ -1,5 +1,4 @@
 import { expect, test } from './harness';
-import { pressButton } from './support/accounts';
 import {
   booleanQuestion,
   choiceQuestion,
@@ -9,15 +8,16 @@ import {
   getHeading,
   listStoredAnswers,
   numericQuestion,
-  openAllQuestions,
   openAnswerScreen,
   pressButtons,
   pressLiveBanner,
   textQuestion,
 } from './support/answering';
+import { pressButton } from './support/interactions';
 import {
   closeQuestionRun,
   endSession,
+  openAllQuestions,
   openQuestion,
   startSession,
   submitResponse,

@@ -5,7 +5,6 @@ import { getEnvironment } from './harness/environment';
 import { findFreePort } from './harness/ports';
 import { startPreview } from './harness/startPreview';
 import { startServer } from './harness/startServer';
-import { pressButton } from './support/accounts';
 import {
   createStudentSession,
   getAnswerField,
@@ -17,6 +16,7 @@ import {
   pressLiveBanner,
   textQuestion,
 } from './support/answering';
+import { pressButton } from './support/interactions';
 import { openQuestion } from './support/sessions';
 
 async function createOpenTextQuestion() {

@@ -1,6 +1,6 @@
 import { createStudent, createTeacher, expect, test } from './harness';
-import { getField, pressButton } from './support/accounts';
 import { createClass, enrollStudents, joinClass } from './support/classes';
+import { getField, pressButton } from './support/interactions';
 
 async function openClassEditor(openDevice, studentNames: string[] = []) {
   const teacher = await createTeacher();

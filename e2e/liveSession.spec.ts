@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect } from './harness';
-import { getField, pressButton } from './support/accounts';
+import { getField, pressButton, pressTab } from './support/interactions';
 import {
   createLiveClass,
   getTile,
@@ -26,10 +26,6 @@ async function openAnsweredQuestion(
   await openLiveScreen(device.page);
   await getTile(device.page, 'Aaliyah Jones').waitFor();
   return { ...liveClass, ...device, run };
-}
-
-function selectTab(page: Page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).click();
 }
 
 function getFigure(page: Page, text: string) {
@@ -108,7 +104,7 @@ test('accepting an answer regrades everyone who gave it, until it is undone', as
     'A  Unit rate',
     'ratio',
   ]);
-  await selectTab(page, 'Answers');
+  await pressTab(page, 'Answers');
 
   await pressButton(page, 'Accept, a unit rate');
   await expect(getFigure(page, '75% correct')).toBeVisible();
@@ -125,7 +121,7 @@ test('an accepted answer can be saved to the assessment', async ({
     2,
     ['a unit rate'],
   );
-  await selectTab(page, 'Answers');
+  await pressTab(page, 'Answers');
   await pressButton(page, 'Accept, a unit rate');
 
   await pressButton(page, 'Save for next time, a unit rate');
@@ -139,7 +135,7 @@ test('changing the correct answer regrades, until it is undone', async ({
   openDevice,
 }) => {
   const { page } = await openAnsweredQuestion(openDevice, 0, ['3:2']);
-  await selectTab(page, 'Answers');
+  await pressTab(page, 'Answers');
 
   await page
     .getByRole('button', { name: /^Change the correct answer/ })
@@ -156,7 +152,7 @@ test('a question can be left out of the scores', async ({ openDevice }) => {
   const { page, teacher, session } = await openAnsweredQuestion(openDevice, 0, [
     '3:2',
   ]);
-  await selectTab(page, 'Answers');
+  await pressTab(page, 'Answers');
 
   await page.getByRole('switch', { name: 'Leave out of scores' }).click();
 
@@ -173,7 +169,7 @@ test('Ask again shows both distributions', async ({ openDevice }) => {
     0,
     ['3:2', '4:6'],
   );
-  await selectTab(page, 'Answers');
+  await pressTab(page, 'Answers');
 
   await pressButton(page, 'Ask again');
   await getFigure(page, '0% answered · 0/2').waitFor();
@@ -252,7 +248,7 @@ test("the overview shows each student's progress with all questions open", async
   const { page } = await openDevice(teacher);
   await openLiveScreen(page);
   await pressButton(page, 'Launch all');
-  await selectTab(page, 'Overview');
+  await pressTab(page, 'Overview');
 
   await submitAnswers(students, await openQuestion(teacher, session, 0), [
     '4:6',

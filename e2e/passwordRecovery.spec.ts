@@ -2,10 +2,9 @@ import { createTeacher, expect, test } from './harness';
 import {
   allowPasswordResets,
   getAccountTab,
-  getField,
-  pressButton,
   resetPasswordInApp,
 } from './support/accounts';
+import { getField, pressButton } from './support/interactions';
 import { createLiveClass, openLiveScreen } from './support/liveClass';
 import { openQuestion } from './support/sessions';
 

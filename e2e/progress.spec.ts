@@ -1,14 +1,9 @@
 import { expect, test } from './harness';
-import { getField, pressButton } from './support/accounts';
 import { createStudentClassroom } from './support/answering';
 import { buildQuestion } from './support/assessments';
 import { createClass, joinClass } from './support/classes';
-import {
-  completeSession,
-  createGoal,
-  getDateInDays,
-  openTab,
-} from './support/progress';
+import { getField, pressButton, pressTab } from './support/interactions';
+import { completeSession, createGoal, getDateInDays } from './support/progress';
 
 /** The student has earned 1 of 3 points on the target PCT-1. */
 async function createScoredClassroom(sessionFields = {}) {
@@ -24,7 +19,7 @@ async function openExistingGoal(openDevice) {
   const { student, target } = await createScoredClassroom();
   await createGoal(student, { standardId: target.id });
   const { page } = await openDevice(student);
-  await openTab(page, 'Goals');
+  await pressTab(page, 'Goals');
   await page.getByRole('button', { name: /^PCT-1/ }).click();
   return page;
 }
@@ -50,7 +45,7 @@ test('reveals the correct answers of a past session once feedback is turned on',
     showFeedback: false,
   });
   const { page } = await openDevice(student);
-  await openTab(page, 'My progress');
+  await pressTab(page, 'My progress');
   await page.getByRole('button', { name: /^Unit rates, Period 3/ }).click();
   await expect(page.getByText('1 of 3 points')).toBeVisible();
   await expect(page.getByText('The answer is 25')).toHaveCount(0);
@@ -63,7 +58,7 @@ test('reveals the correct answers of a past session once feedback is turned on',
 test('creates the suggested goal from My progress', async ({ openDevice }) => {
   const { student } = await createScoredClassroom();
   const { page } = await openDevice(student);
-  await openTab(page, 'My progress');
+  await pressTab(page, 'My progress');
 
   await pressButton(page, 'Set a goal for PCT-1');
   await pressButton(page, 'Save goal');
@@ -77,7 +72,7 @@ test('creates a goal with a standard, a target and a due date', async ({
   const { student } = await createStudentClassroom();
   const { page } = await openDevice(student);
   const dueDate = getDateInDays(10);
-  await openTab(page, 'Goals');
+  await pressTab(page, 'Goals');
   await pressButton(page, 'New goal');
 
   await pressButton(page, 'Skill: Choose a skill');

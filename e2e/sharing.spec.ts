@@ -1,6 +1,6 @@
 import { createTeacher, expect, test } from './harness';
-import { getField, pressButton } from './support/accounts';
 import { createTaggedAssessment } from './support/editor';
+import { getField, pressButton } from './support/interactions';
 import { createOrg, joinOrg, openOrgs } from './support/orgs';
 
 async function openEditor(openDevice, teacher, fields = {}) {

@@ -8,13 +8,8 @@ import {
   queryDatabase,
   test,
 } from './harness';
-import {
-  createAccountInApp,
-  getAccountTab,
-  getField,
-  pressButton,
-  signIn,
-} from './support/accounts';
+import { createAccountInApp, getAccountTab, signIn } from './support/accounts';
+import { getField, pressButton } from './support/interactions';
 
 test('a new student lands on Student Home', async ({ openDevice }) => {
   const { page } = await openDevice();

@@ -1,6 +1,6 @@
 import { expect, queryDatabase } from './harness';
-import { pressButton } from './support/accounts';
 import { createAssessment } from './support/assessments';
+import { pressButton } from './support/interactions';
 import {
   buildUnitRateQuestions,
   createClassWithTicket,

@@ -1,5 +1,4 @@
 import { createStudent, expect, test } from './harness';
-import { pressButton } from './support/accounts';
 import {
   choiceQuestion,
   createStudentClassroom,
@@ -7,7 +6,7 @@ import {
   getHeading,
   pressLiveBanner,
 } from './support/answering';
-import { openTab } from './support/progress';
+import { pressButton, pressTab } from './support/interactions';
 import { endSession, openQuestion, startSession } from './support/sessions';
 
 async function enterJoinCode(page, joinCode: string) {
@@ -57,7 +56,7 @@ test('offers a session that starts while another tab is open', async ({
 }) => {
   const { teacher, student, sessionInput } = await createStudentClassroom();
   const { page } = await openDevice(student);
-  await openTab(page, 'Goals');
+  await pressTab(page, 'Goals');
   await expect(page.getByText('Set your first goal')).toBeVisible();
 
   await startSession(teacher, sessionInput);

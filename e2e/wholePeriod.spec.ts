@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, queryDatabase } from './harness';
-import { pressButton } from './support/accounts';
 import { buildQuestion, createAssessment } from './support/assessments';
+import { pressButton } from './support/interactions';
 import {
   createClassWithTicket,
   getTile,

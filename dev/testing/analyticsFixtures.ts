@@ -1,8 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import type { Schemas } from '../../src/services/api/types';
 import type { FakeResponses } from '../fakes/endpoints';
 import { buildClass } from './classFixtures';
-import { pressButton } from './interactions';
+import { pressButton, pressTab } from './interactions';
 import { renderApp } from './renderApp';
 import {
   buildSessionHeader,
@@ -136,6 +135,6 @@ export async function renderClassAnalytics(responses: FakeResponses = {}) {
 
 export async function renderSessionList(responses: FakeResponses = {}) {
   const app = await renderClass(responses);
-  await userEvent.press(await screen.findByRole('tab', { name: 'Sessions' }));
+  await pressTab('Sessions');
   return app;
 }

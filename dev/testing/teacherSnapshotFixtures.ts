@@ -2,7 +2,7 @@ import type { Schemas, ServerEvents } from '../../src/services/api/types';
 
 type Tile = Schemas['Tile'];
 
-export const SERVER_TIME = '2026-09-03T15:00:00.000Z';
+const SERVER_TIME = '2026-09-03T15:00:00.000Z';
 
 export const sessionStudents: Schemas['SessionStudent'][] = [
   { id: 'ava', displayName: 'Ava Patel', isConnected: true },

@@ -1,5 +1,4 @@
 import { expect, holdRequests, test } from '../harness';
-import { pressButton } from '../support/accounts';
 import {
   createStudentSession,
   getChoice,
@@ -9,6 +8,7 @@ import {
   openAnswerScreen,
   pressLiveBanner,
 } from '../support/answering';
+import { pressButton } from '../support/interactions';
 import { closeQuestionRun, openQuestion } from '../support/sessions';
 
 test('acceptance check 5: a changed answer replaces the stored one', async ({

@@ -1,6 +1,6 @@
 import { createStudent, createTeacher, expect, test } from '../harness';
-import { getField, pressButton } from '../support/accounts';
 import { createClass } from '../support/classes';
+import { getField, pressButton } from '../support/interactions';
 
 test('acceptance check 2: a new class appears with a 6-character code and 0 students', async ({
   openDevice,

@@ -1,6 +1,6 @@
 import { expect, test } from '../harness';
-import { pressButton } from '../support/accounts';
 import { buildQuestion, createAssessment } from '../support/assessments';
+import { pressButton } from '../support/interactions';
 import {
   createClassWithTicket,
   createLiveClass,

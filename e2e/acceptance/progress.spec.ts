@@ -1,7 +1,8 @@
 import { expect, test } from '../harness';
 import { createStudentClassroom } from '../support/answering';
 import { buildQuestion } from '../support/assessments';
-import { completeSession, createGoal, openTab } from '../support/progress';
+import { pressTab } from '../support/interactions';
+import { completeSession, createGoal } from '../support/progress';
 
 test('acceptance check 7: a standard with 1 scored question shows "Not enough data"', async ({
   openDevice,
@@ -10,7 +11,7 @@ test('acceptance check 7: a standard with 1 scored question shows "Not enough da
   await completeSession(classroom, ['25']);
   const { page } = await openDevice(classroom.student);
 
-  await openTab(page, 'My progress');
+  await pressTab(page, 'My progress');
 
   await expect(page.getByText(classroom.target.code)).toBeVisible();
   await expect(page.getByText('Not enough data')).toBeVisible();
@@ -27,7 +28,7 @@ test('acceptance check 8: 8 of 10 points shows 80% mastery and meets a goal of 7
   await createGoal(student, { standardId: target.id, targetPct: 75 });
   const { page } = await openDevice(student);
 
-  await openTab(page, 'Goals');
+  await pressTab(page, 'Goals');
 
   await expect(page.getByText('80% mastery · goal 75%')).toBeVisible();
   await expect(page.getByText('Met', { exact: true })).toBeVisible();

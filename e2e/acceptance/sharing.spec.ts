@@ -1,13 +1,9 @@
 import { createTeacher, expect, test, type Account } from '../harness';
-import { getField, pressButton } from '../support/accounts';
 import { createTaggedAssessment } from '../support/editor';
+import { getField, pressButton, pressTab } from '../support/interactions';
 import { createOrgInApp, joinOrgInApp } from '../support/orgs';
 
 const TITLE = 'Lincoln percent check';
-
-function openTab(page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
 
 function getCard(page) {
   return page.getByRole('button', { name: new RegExp(`^${TITLE}`) });
@@ -20,7 +16,7 @@ async function shareWithNewSchool(openDevice, owner: Account) {
   });
   const { page } = await openDevice(owner);
   const inviteCode = await createOrgInApp(page, 'School', 'Lincoln Middle');
-  await openTab(page, 'Library');
+  await pressTab(page, 'Library');
   await getCard(page).click();
   await page.getByRole('switch', { name: /^Share/ }).click();
   await page.getByRole('radio', { name: /^Lincoln Middle/ }).click();
@@ -42,7 +38,7 @@ test("acceptance check 9: editing a copy leaves the colleague's original unchang
   const { page } = await openDevice(teacherB);
   await joinOrgInApp(page, inviteCode);
 
-  await openTab(page, 'Shared');
+  await pressTab(page, 'Shared');
   await getCard(page).click();
   await pressButton(page, 'Copy to my library');
   await pressButton(page, 'Edit my copy');
@@ -69,7 +65,7 @@ test('acceptance check 10: a teacher in another district does not see a school a
   const { page } = await openDevice(teacherC);
   await createOrgInApp(page, 'District', 'Hillside Unified');
 
-  await openTab(page, 'Shared');
+  await pressTab(page, 'Shared');
 
   await expect(page.getByText(`Public ${TITLE}`).first()).toBeVisible();
   await expect(getCard(page)).toHaveCount(0);

@@ -5,18 +5,10 @@ import {
   generateCredentials,
   test,
 } from '../harness';
-import {
-  allowPasswordResets,
-  getField,
-  pressButton,
-} from '../support/accounts';
+import { allowPasswordResets } from '../support/accounts';
 import { createClass, joinClass } from '../support/classes';
+import { closeSheet, getField, pressButton } from '../support/interactions';
 import { captureQueryStates } from '../support/queryStates';
-
-async function closeSheet(page) {
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
 
 test('sign in', async ({ openDevice, t }) => {
   const { page, goOffline } = await openDevice();

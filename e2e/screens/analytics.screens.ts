@@ -1,5 +1,4 @@
 import { capture, failRequests, holdRequests, test } from '../harness';
-import { pressButton } from '../support/accounts';
 import {
   createClassOf,
   openClassAnalytics,
@@ -8,6 +7,7 @@ import {
   pressRow,
   runSession,
 } from '../support/analytics';
+import { closeSheet, pressButton } from '../support/interactions';
 import { createHistory } from './analyticsHistory';
 
 const ANALYTICS_ENDPOINT = 'GET /classes/*/analytics';
@@ -18,11 +18,6 @@ let history;
 test.beforeAll(async () => {
   history = await createHistory();
 });
-
-async function closeSheet(page) {
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
 
 function scrollToText(page, text: string) {
   return page

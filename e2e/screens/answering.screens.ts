@@ -6,7 +6,6 @@ import {
   holdRequests,
   test,
 } from '../harness';
-import { pressButton } from '../support/accounts';
 import {
   booleanQuestion,
   choiceQuestion,
@@ -14,16 +13,17 @@ import {
   createStudentSession,
   getChoice,
   numericQuestion,
-  openAllQuestions,
   pressButtons,
   pressLiveBanner,
   textQuestion,
 } from '../support/answering';
 import { createClass, joinClass } from '../support/classes';
+import { pressButton } from '../support/interactions';
 import { completeSession } from '../support/progress';
 import {
   closeQuestionRun,
   endSession,
+  openAllQuestions,
   openQuestion,
   startSession,
 } from '../support/sessions';

@@ -6,9 +6,9 @@ import {
   holdRequests,
   test,
 } from '../harness';
-import { getField, pressButton } from '../support/accounts';
 import { createClass, enrollStudents } from '../support/classes';
 import { createTaggedAssessment } from '../support/editor';
+import { getField, pressButton } from '../support/interactions';
 import { openQuestion, startSession } from '../support/sessions';
 
 const STUDENT_NAMES = [

@@ -1,6 +1,5 @@
 import { limits } from '../../src/services/api/generated/limits';
 import { capture, createTeacher, expect, test } from '../harness';
-import { pressButton } from '../support/accounts';
 import { pressLiveBanner } from '../support/answering';
 import {
   buildQuestion,
@@ -8,13 +7,14 @@ import {
   createTarget,
 } from '../support/assessments';
 import { createClass, enrollStudents } from '../support/classes';
+import { pressButton, pressTab } from '../support/interactions';
 import {
   getTile,
   openLiveScreen,
   selectLiveTab,
   submitAnswers,
 } from '../support/liveClass';
-import { completeSession, createGoal, openTab } from '../support/progress';
+import { completeSession, createGoal } from '../support/progress';
 import {
   closeQuestionRun,
   endSession,
@@ -87,14 +87,14 @@ test('student screens, longest text', async ({ openDevice, t }) => {
   const { page } = await openDevice(student);
   await page.getByText(t('studentHome:banner.action')).waitFor();
   await capture(page, 'student-home-long');
-  await openTab(page, t('tabs.progress'));
+  await pressTab(page, t('tabs.progress'));
   await page.getByText(t('progress:skills')).waitFor();
   await capture(page, 'progress-long');
-  await openTab(page, t('tabs.goals'));
+  await pressTab(page, t('tabs.goals'));
   await page.getByText(t('goals:target', { percent: '80' })).waitFor();
   await capture(page, 'goals-long');
 
-  await openTab(page, t('tabs.home'));
+  await pressTab(page, t('tabs.home'));
   await pressLiveBanner(page);
   await page.getByRole('radio').first().click();
   await capture(page, 'answer-long-choices');

@@ -5,9 +5,9 @@ import {
   failRequests,
   holdRequests,
 } from '../harness';
-import { pressButton } from '../support/accounts';
 import { createAssessment } from '../support/assessments';
 import { createClass } from '../support/classes';
+import { pressButton } from '../support/interactions';
 import {
   buildUnitRateQuestions,
   createClassWithTicket,

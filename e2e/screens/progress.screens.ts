@@ -6,14 +6,13 @@ import {
   holdRequests,
   test,
 } from '../harness';
-import { pressButton } from '../support/accounts';
 import { createStudentClassroom } from '../support/answering';
 import { createClass, joinClass } from '../support/classes';
+import { pressButton, pressTab } from '../support/interactions';
 import {
   completeSession,
   createGoal,
   getDateInDays,
-  openTab,
 } from '../support/progress';
 
 const CORRECT_ANSWERS = ['25 miles per gallon', '3/4', 'unit rate'];
@@ -37,7 +36,7 @@ test('my progress', async ({ openDevice, t }) => {
     await createClass(teacher, { name: 'Life Science' }),
   );
   const { page, goOffline, goOnline } = await openDevice(student);
-  await openTab(page, t('tabs.progress'));
+  await pressTab(page, t('tabs.progress'));
   await expect(page.getByText(t('progress:skills'))).toBeVisible();
   await capture(page, 'progress');
 
@@ -67,7 +66,7 @@ test('goals', async ({ openDevice, t }) => {
     dueDate: getDateInDays(-2),
   });
   const { page } = await openDevice(student);
-  await openTab(page, t('tabs.goals'));
+  await pressTab(page, t('tabs.goals'));
   await expect(page.getByText(t('goals:states.pastDue'))).toBeVisible();
   await capture(page, 'goals');
 
@@ -81,7 +80,7 @@ test('goals', async ({ openDevice, t }) => {
 
 test('goals, with a suggestion', async ({ openDevice, t }) => {
   const { page } = await openDevice((await createHistory()).student);
-  await openTab(page, t('tabs.goals'));
+  await pressTab(page, t('tabs.goals'));
   await expect(page.getByText(t('goals:suggestion.title'))).toBeVisible();
   await capture(page, 'goals-suggestion');
 
@@ -104,7 +103,7 @@ for (const [name, endpoint] of [
     await expectText('studentHome:empty.title');
     const restore = await failRequests(page, endpoint);
     const release = await holdRequests(page, endpoint);
-    await openTab(page, t(`tabs.${name}`));
+    await pressTab(page, t(`tabs.${name}`));
     await expect(page.getByRole('progressbar')).toBeVisible();
     await capture(page, `${name}-loading`);
     await release();

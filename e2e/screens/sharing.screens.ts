@@ -5,8 +5,8 @@ import {
   holdRequests,
   test,
 } from '../harness';
-import { getField, pressButton } from '../support/accounts';
 import { buildQuestion, createAssessment } from '../support/assessments';
+import { getField, pressButton, pressTab } from '../support/interactions';
 import { createOrg, joinOrg } from '../support/orgs';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
@@ -38,13 +38,9 @@ async function createSchool() {
   return teacher;
 }
 
-function openTab(page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
-
 test('shared library', async ({ openDevice, t }) => {
   const { page, goOffline } = await openDevice(await createSchool());
-  await openTab(page, t('tabs.shared'));
+  await pressTab(page, t('tabs.shared'));
   await page.getByText('Unit rates').waitFor();
   await capture(page, 'shared-library');
 
@@ -75,7 +71,7 @@ test('shared library states', async ({ openDevice, t }) => {
   );
   const restoreRequests = await failRequests(page, 'GET /shared-assessments');
   const releaseRequests = await holdRequests(page, 'GET /shared-assessments');
-  await openTab(page, t('tabs.shared'));
+  await pressTab(page, t('tabs.shared'));
   await capture(page, 'shared-library-loading');
   await releaseRequests();
   await page.getByText(t('loadFailed')).waitFor();
@@ -100,7 +96,7 @@ test('shared library states', async ({ openDevice, t }) => {
 
 test('orgs', async ({ openDevice, t }) => {
   const { page } = await openDevice(await createSchool());
-  await openTab(page, t('tabs.account'));
+  await pressTab(page, t('tabs.account'));
   await pressButton(page, t('account:profile.orgs'));
   await page.getByText('Riverside Unified').waitFor();
   await capture(page, 'orgs');
@@ -117,7 +113,7 @@ test('orgs', async ({ openDevice, t }) => {
 
 test('share sheet', async ({ openDevice, t }) => {
   const { page } = await openDevice(await createSchool());
-  await openTab(page, t('tabs.library'));
+  await pressTab(page, t('tabs.library'));
   await page.getByRole('button', { name: /^Ratio warm-up/ }).click();
   await page.getByText(t('sharing:changeAudience')).scrollIntoViewIfNeeded();
   await capture(page, 'share-row');

@@ -1,10 +1,10 @@
 import { limits } from '../../src/services/api/generated/limits';
 import { capture, createTeacher, test } from '../harness';
-import { pressButton } from '../support/accounts';
 import { openClass, pressRow, runSession } from '../support/analytics';
 import { createTarget } from '../support/assessments';
 import { createClass, enrollStudents } from '../support/classes';
 import { createEditorDriver } from '../support/editor';
+import { pressButton } from '../support/interactions';
 import { createOrg } from '../support/orgs';
 
 function buildText(prefix: string, length: number) {

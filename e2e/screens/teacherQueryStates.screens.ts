@@ -1,5 +1,4 @@
 import { capture, createTeacher, test } from '../harness';
-import { pressButton } from '../support/accounts';
 import {
   createClassOf,
   openClass,
@@ -9,6 +8,7 @@ import {
   runSession,
 } from '../support/analytics';
 import { createAssessment } from '../support/assessments';
+import { pressButton } from '../support/interactions';
 import { createOrg } from '../support/orgs';
 import { captureQueryStates } from '../support/queryStates';
 

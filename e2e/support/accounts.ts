@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Account, Credentials } from '../harness';
-
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { getField, pressButton } from './interactions';
 
 export async function signIn(page: Page, { email, password }: Credentials) {
   await getField(page, 'Email').fill(email);

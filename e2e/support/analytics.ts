@@ -1,9 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createTeacher, queryDatabase, type Account } from '../harness';
-import { pressButton } from './accounts';
 import { buildQuestion, createAssessment, createTarget } from './assessments';
 import { createClass, enrollStudents } from './classes';
-import { endSession, startSession, submitResponse } from './sessions';
+import { pressButton } from './interactions';
+import {
+  endSession,
+  openAllQuestions,
+  startSession,
+  submitResponse,
+} from './sessions';
 
 export async function createClassOf(displayNames: string[], classFields = {}) {
   const teacher = await createTeacher();
@@ -39,10 +44,7 @@ export async function runSession(
     launchMode: 'concurrent',
     showFeedback,
   });
-  const { items: questionRuns } = await teacher.api.post(
-    `/sessions/${session.id}/question-runs`,
-    { questionIds: session.questions.map(question => question.id) },
-  );
+  const questionRuns = await openAllQuestions(teacher, session);
   await Promise.all(
     students.flatMap((student: Account, studentIndex: number) =>
       answers[studentIndex]?.map(
@@ -63,7 +65,7 @@ export function pressRow(page: Page, name: string) {
   return page.getByRole('button', { name }).last().click();
 }
 
-export function openClass(page: Page, name = 'Period 3 Math') {
+function openClass(page: Page, name = 'Period 3 Math') {
   return page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 }
 

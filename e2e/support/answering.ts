@@ -5,9 +5,9 @@ import {
   type Account,
   type Device,
 } from '../harness';
-import { pressButton } from './accounts';
 import { buildQuestion, createAssessment, createTarget } from './assessments';
 import { createClass, enrollStudents } from './classes';
+import { pressButton } from './interactions';
 import { startSession } from './sessions';
 
 export const choiceQuestion = buildQuestion({
@@ -64,14 +64,6 @@ export async function createStudentSession(questions?, sessionFields = {}) {
     ...sessionFields,
   });
   return { ...classroom, session };
-}
-
-export async function openAllQuestions(teacher, session) {
-  const { items } = await teacher.api.post(
-    `/sessions/${session.id}/question-runs`,
-    { questionIds: session.questions.map(({ id }) => id) },
-  );
-  return items;
 }
 
 export function pressLiveBanner(page: Page) {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { io, type Socket } from 'socket.io-client';
 import { periodThreeStudentNames } from '../../dev/demo/content/students';
-import { createTeacher, test as base, type Account } from '../harness';
+import { test as base, createTeacher, type Account } from '../harness';
 import { getEnvironment } from '../harness/environment';
 import { buildQuestion, createAssessment, createTarget } from './assessments';
 import { createClass, enrollStudents } from './classes';
@@ -15,7 +15,7 @@ const EXTRA_NAMES = [
   'Wren Ito',
 ];
 
-export function getStudentNames(studentCount: number): string[] {
+function getStudentNames(studentCount: number): string[] {
   const names = [...periodThreeStudentNames, ...EXTRA_NAMES];
   return Array.from(
     { length: studentCount },

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, type Account } from '../harness';
-import { getAccountTab, getField, pressButton } from './accounts';
+import { getAccountTab } from './accounts';
+import { getField, pressButton } from './interactions';
 
 export function createOrg(teacher: Account, fields = {}) {
   return teacher.api.post('/orgs', {

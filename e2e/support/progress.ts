@@ -1,8 +1,11 @@
-import type { Page } from '@playwright/test';
 import moment from 'moment';
 import type { Account } from '../harness';
-import { openAllQuestions } from './answering';
-import { endSession, startSession, submitResponse } from './sessions';
+import {
+  endSession,
+  openAllQuestions,
+  startSession,
+  submitResponse,
+} from './sessions';
 
 /** Runs a whole session in which the student gives `answers`, in question order. */
 export async function completeSession(
@@ -35,8 +38,4 @@ export function createGoal(student: Account, fields) {
     dueDate: getDateInDays(30),
     ...fields,
   });
-}
-
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).click();
 }

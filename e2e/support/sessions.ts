@@ -32,3 +32,11 @@ export function closeQuestionRun(teacher: Account, questionRun) {
 export function endSession(teacher: Account, session) {
   return teacher.api.post(`/sessions/${session.id}/end`);
 }
+
+export async function openAllQuestions(teacher, session) {
+  const { items } = await teacher.api.post(
+    `/sessions/${session.id}/question-runs`,
+    { questionIds: session.questions.map(({ id }) => id) },
+  );
+  return items;
+}

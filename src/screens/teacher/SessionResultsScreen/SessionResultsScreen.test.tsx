@@ -7,7 +7,7 @@ import {
   buildStudentResult,
   renderSessionList,
 } from '../../../../dev/testing/analyticsFixtures';
-import { pressButton } from '../../../../dev/testing/interactions';
+import { pressButton, pressTab } from '../../../../dev/testing/interactions';
 import { buildTile } from '../../../../dev/testing/teacherSnapshotFixtures';
 
 async function renderResults(overrides = {}) {
@@ -16,10 +16,6 @@ async function renderResults(overrides = {}) {
   });
   await pressButton(/^Percents/);
   return app;
-}
-
-async function selectTab(name: string) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
 }
 
 it('names the most common wrong answer', async () => {
@@ -72,7 +68,7 @@ it.each([
       questions: [buildQuestionResult({ tiles: [buildTile('student-1')] })],
       students: [buildStudentResult({ unansweredQuestionIds })],
     });
-    await selectTab('Students');
+    await pressTab('Students');
 
     await pressButton(/^Maya Chen/);
 
@@ -85,7 +81,7 @@ it('gives the points with "Not enough data"', async () => {
     standards: [buildMastery({ questionCount: 1, masteryPct: null })],
   });
 
-  await selectTab('Standards');
+  await pressTab('Standards');
 
   expect(
     screen.getByText('1 of 3 questions so far · 2 of 4 points'),
