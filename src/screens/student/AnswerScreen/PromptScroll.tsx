@@ -14,17 +14,20 @@ interface PromptScrollProps extends PropsWithChildren {
 export function PromptScroll({ onReadMore, children }: PromptScrollProps) {
   const { t } = useTranslation('answer');
   const { gutter } = useLayout();
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const [height, setHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const isClipped =
-    viewportHeight > 0 && contentHeight - viewportHeight > spacing.sm;
+  const isClipped = height > 0 && contentHeight - height > spacing.sm;
 
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onContentSizeChange={(_width, nextHeight) =>
+          setContentHeight(nextHeight)
+        }
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
       >
         {children}
@@ -46,6 +49,6 @@ export function PromptScroll({ onReadMore, children }: PromptScrollProps) {
 const styles = StyleSheet.create({
   container: { flexShrink: 1 },
   content: { gap: spacing.lg, paddingVertical: spacing.xs },
-  // The chip's touch target replaces the padding above the field.
-  more: { alignItems: 'center', marginBottom: -spacing.md },
+  // The chip's touch target replaces part of the padding above the field.
+  more: { alignItems: 'center', marginBottom: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { useLayout } from '../../../hooks/useLayout';
 import {
   isOpen,
   type StudentQuestion,
@@ -58,6 +59,9 @@ export function QuestionView({
   const listProps = { questions, drafts, onSelect };
   const hasFreeMovement =
     session.launchMode === 'concurrent' && questions.length > 1;
+  const { isShort, isCompact } = useLayout();
+  // The keypad leaves room for the question or the previous result, but not for both.
+  const isQuestionFirst = question.type === 'numeric' && (isShort || isCompact);
 
   function renderFooter() {
     if (needsConfirmation) {
@@ -107,7 +111,7 @@ export function QuestionView({
         onReadMore={() => setIsKeypadHidden(true)}
       >
         {!hasFreeMovement && <LaunchProgress snapshot={snapshot} />}
-        {previousResult}
+        {!isQuestionFirst && previousResult}
         <QuestionHeading question={question} questionCount={questionCount} />
         {!form.isEditing && (
           <QuestionResult
@@ -115,6 +119,7 @@ export function QuestionView({
             unsentAnswer={getUnsentAnswer(question, drafts)}
           />
         )}
+        {isQuestionFirst && previousResult}
       </QuestionBody>
     </AnswerFrame>
   );
