@@ -40,6 +40,16 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* On a phone, an icon does not shrink beside long text. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;

@@ -7,14 +7,10 @@ import {
   pressRow,
   runSession,
 } from '../support/analytics';
-import { createAssessment } from '../support/assessments';
-import { pressButton } from '../support/interactions';
+import { createTaggedAssessment } from '../support/editor';
+import { pressButton, pressTab } from '../support/interactions';
 import { createOrg } from '../support/orgs';
 import { captureQueryStates } from '../support/queryStates';
-
-function pressTab(page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
 
 async function createClassWithResults() {
   const fixture = await createClassOf(['Maya Chen']);
@@ -90,7 +86,7 @@ test('org states', async ({ openDevice, t }) => {
 test('shared preview and standards states', async ({ openDevice, t }) => {
   const teacher = await createTeacher();
   const { id: shareOrgId } = await createOrg(teacher);
-  await createAssessment(teacher, {
+  await createTaggedAssessment(teacher, ['First'], {
     title: 'Tape diagrams',
     shareScope: 'school',
     shareOrgId,

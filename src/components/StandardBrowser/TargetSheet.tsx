@@ -67,6 +67,7 @@ export function TargetSheet({ target, onClose, onSaved }: TargetSheetProps) {
           <FormTextField
             ref={descriptionRef}
             name="description"
+            isWrapping
             label={t('target.description')}
             placeholder={t('target.descriptionPlaceholder')}
             hint={targetId && t('target.renameHint')}

@@ -85,7 +85,7 @@ export function StandardTagsField({
 
 const useStyles = createStyles(({ colors }) => ({
   tag: {
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     paddingLeft: 14,
     borderRadius: radius.field,
     backgroundColor: colors.accentSoft,

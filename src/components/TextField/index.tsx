@@ -28,7 +28,13 @@ export interface TextFieldProps extends TextInputProps {
   /** Shows "51 / 280". Unlike `maxLength`, it never cuts pasted text. */
   characterLimit?: number;
   isPassword?: boolean;
+  /** Wraps long text onto more lines, while the return key still submits. */
+  isWrapping?: boolean;
   ref?: Ref<TextInput>;
+}
+
+function replaceLineBreaks(text: string) {
+  return text.replace(/[\r\n]+/g, ' ');
 }
 
 export function TextField({
@@ -40,6 +46,8 @@ export function TextField({
   hint,
   characterLimit,
   isPassword = false,
+  isWrapping = false,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -77,6 +85,10 @@ export function TextField({
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : undefined}
           autoCorrect={isPassword ? false : undefined}
+          {...(isWrapping && { multiline: true, blurOnSubmit: true })}
+          onChangeText={text =>
+            onChangeText?.(isWrapping ? replaceLineBreaks(text) : text)
+          }
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -88,6 +100,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            isWrapping && styles.wrapping,
             style,
           ]}
           {...inputProps}
@@ -141,5 +154,6 @@ const useStyles = createStyles(({ colors }) => ({
     fontSize: 16,
     color: colors.text,
   },
+  wrapping: { lineHeight: 22, paddingVertical: 14 },
   multiline: { minHeight: 88, lineHeight: 22, textAlignVertical: 'top' },
 }));

@@ -37,6 +37,14 @@ function listPrompts() {
     .map(text => text.props.children);
 }
 
+it('keeps a pasted title on one line', async () => {
+  await openEditor();
+
+  await userEvent.paste(screen.getByLabelText('Title'), 'Unit rates\r\nDay 2');
+
+  expect(screen.getByLabelText('Title').props.value).toBe('Unit rates Day 2');
+});
+
 describe('the question list', () => {
   it('moves a question down from its menu', async () => {
     await openEditor();

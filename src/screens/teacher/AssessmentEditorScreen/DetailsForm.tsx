@@ -44,6 +44,7 @@ function DetailsFields({ draft, titleRef }: DetailsFormProps) {
         ref={titleRef}
         label={t('titleLabel')}
         isLabelHidden
+        isWrapping
         placeholder={t('titlePlaceholder')}
         value={title.input.value}
         onChangeText={title.input.onChange}

@@ -56,5 +56,5 @@ export function HeatMapHeader({ page, onSelectStandard }: HeatMapHeaderProps) {
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   title: { flex: 1, paddingBottom: 10 },
-  code: { paddingLeft: spacing.xs, paddingBottom: spacing.xs },
+  code: { marginLeft: spacing.xs, marginBottom: spacing.xs },
 });

@@ -57,6 +57,7 @@ export function ChoiceFields({ isScored }: { isScored: boolean }) {
             name={name}
             label={t('choice', { letter })}
             isLabelHidden
+            isWrapping
             placeholder={t(
               index < limits.minChoices ? 'choice' : 'optionalChoice',
               { letter },
