@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { NavigationHeader } from '../../../components/NavigationHeader';
 import { getVisibleData, QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -9,12 +10,13 @@ import { MemberList } from './MemberList';
 import { OrgMenu } from './OrgMenu';
 
 export function OrgDetailScreen({ route }: ScreenProps<'OrgDetail'>) {
+  const { t } = useTranslation('orgs');
   const query = useOrg(route.params.orgId);
   const org = getVisibleData(query);
   return (
     <Screen>
       <NavigationHeader
-        title={org?.name}
+        title={org?.name ?? t('title')}
         subtitle={org && describeOrg(org)}
         action={org && <OrgMenu org={org} />}
       />

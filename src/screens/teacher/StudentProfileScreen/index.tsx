@@ -42,7 +42,9 @@ export function StudentProfileScreen({ route }: ScreenProps<'StudentProfile'>) {
         <QueryState query={query} skeleton={<AnalyticsSkeleton />}>
           {data => (
             <>
-              <MasterySummary mastery={data.overallMastery} />
+              {data.sessions.length > 0 && (
+                <MasterySummary mastery={data.overallMastery} />
+              )}
               <SectionHeader title={t('profile.flags')} />
               <FlagList classId={classId} studentId={studentId} />
               <SessionHistory {...route.params} profile={data} />
