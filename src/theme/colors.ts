@@ -15,6 +15,8 @@ export const lightColors = {
   background: '#FAF9F5',
   surface: white,
   muted: '#F1EFE9',
+  /** The selected segment on a `muted` track. */
+  raised: white,
   border: '#E6E3DA',
   text: ink,
   textSecondary: '#5E5E6B',
@@ -57,6 +59,7 @@ export const darkColors: Colors = {
   background: '#111118',
   surface: '#1D1D28',
   muted: '#292936',
+  raised: '#4A4A5E',
   border: '#30303F',
   text: '#F6F5F0',
   textSecondary: '#A9A9B8',

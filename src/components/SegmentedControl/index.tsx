@@ -67,5 +67,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     padding: spacing.xs,
     borderRadius: radius.field - 2,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.raised, boxShadow: shadows.card },
 }));

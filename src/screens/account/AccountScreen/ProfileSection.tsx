@@ -10,6 +10,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useCurrentUser } from '../../../hooks/contexts';
 import { useRenameUser } from '../../../hooks/queries/useAccount';
+import { useLayout } from '../../../hooks/useLayout';
 import type { Schemas } from '../../../services/api';
 import { useTheme } from '../../../theme';
 import { submitForm } from '../../../utils/validation';
@@ -17,6 +18,7 @@ import { submitForm } from '../../../utils/validation';
 export function ProfileSection() {
   const { t } = useTranslation(['account', 'common']);
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const navigation = useNavigation();
   const { displayName, email, role } = useCurrentUser();
   const renameUser = useRenameUser();
@@ -26,7 +28,7 @@ export function ProfileSection() {
     <>
       <ListGroup>
         <ListRow
-          leading={<Avatar name={displayName} size={56} />}
+          leading={!isCompact && <Avatar name={displayName} size={56} />}
           title={displayName}
           subtitle={`${t(`roles.${role}`)}\n${email}`}
           spokenLabel={t('profile.spokenLabel', { name: displayName, email })}

@@ -17,6 +17,7 @@ import { SubmitButton } from '../../../components/SubmitButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useSignIn } from '../../../hooks/queries/useAuth';
+import { useLayout } from '../../../hooks/useLayout';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { Schemas } from '../../../services/api';
 import { useAuthStore } from '../../../store/authStore';
@@ -25,6 +26,7 @@ import { submitForm } from '../../../utils/validation';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation(['auth', 'common']);
+  const { isShort } = useLayout();
   const signIn = useSignIn();
   const signOutReason = useAuthStore(state => state.signOutReason);
   const passwordInput = useRef<TextInput>(null);
@@ -35,8 +37,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       >
         {({ form, values }) => (
           <ScreenScroll gap="lg">
-            <Column gap="sm" align="center" style={styles.brand}>
-              <Logo />
+            <Column gap="sm" align="center" style={!isShort && styles.brand}>
+              <Logo size={isShort ? 56 : undefined} />
               <Text variant="display" role="heading" style={styles.name}>
                 {t('common:appName')}
               </Text>

@@ -3,14 +3,14 @@ import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
 import { DraftForm } from '../../../components/DraftForm';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Row } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
 import { useDraftStore } from '../../../hooks/contexts';
 import { getFieldErrorText } from '../../../i18n/errorText';
 import type { Draft } from '../../../store/drafts';
-import { fonts } from '../../../theme';
+import { fonts, spacing } from '../../../theme';
 import {
   ASSESSMENT_FORMATS,
   ASSESSMENT_KINDS,
@@ -52,7 +52,7 @@ function DetailsFields({ draft, titleRef }: DetailsFormProps) {
         enterKeyHint="done"
         style={styles.title}
       />
-      <ChipRow>
+      <Row isWrapping style={styles.formats}>
         {ASSESSMENT_FORMATS.map(value => (
           <Chip
             key={value}
@@ -61,7 +61,7 @@ function DetailsFields({ draft, titleRef }: DetailsFormProps) {
             onPress={() => format.onChange(value)}
           />
         ))}
-      </ChipRow>
+      </Row>
       <SegmentedControl
         role="radio"
         options={ASSESSMENT_KINDS.map(value => ({
@@ -95,5 +95,7 @@ export function DetailsForm(props: DetailsFormProps) {
 }
 
 const styles = StyleSheet.create({
+  // The negative margin cancels the chips' invisible touch area.
+  formats: { columnGap: spacing.xs, marginVertical: -spacing.xs },
   title: { fontFamily: fonts.bold, fontSize: 17 },
 });
