@@ -26,7 +26,7 @@ import { submitForm } from '../../../utils/validation';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation(['auth', 'common']);
-  const { isShort } = useLayout();
+  const { isShort, isWide } = useLayout();
   const signIn = useSignIn();
   const signOutReason = useAuthStore(state => state.signOutReason);
   const passwordInput = useRef<TextInput>(null);
@@ -37,7 +37,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       >
         {({ form, values }) => (
           <ScreenScroll gap="lg">
-            <Column gap="sm" align="center" style={!isShort && styles.brand}>
+            <Column
+              gap="sm"
+              align="center"
+              style={[!isShort && styles.brand, isWide && styles.centered]}
+            >
               <Logo size={isShort ? 56 : undefined} />
               <Text variant="display" role="heading" style={styles.name}>
                 {t('common:appName')}
@@ -89,6 +93,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
 const styles = StyleSheet.create({
   brand: { paddingTop: 44, paddingBottom: spacing.xl },
+  // Shares the free height with the footer's margin.
+  centered: { marginTop: 'auto' },
   name: { marginTop: spacing.sm },
   footer: { marginTop: 'auto' },
   link: { minHeight: sizes.touchTarget, justifyContent: 'center' },
