@@ -22,39 +22,34 @@ import {
   startSession,
   submitResponse,
 } from '../support/sessions';
+import { buildText } from '../support/text';
 
-function padText(prefix: string, length: number) {
-  return `${prefix} `
-    .padEnd(length, 'proportional relationships and rates ')
-    .trim();
-}
-
-const prompt = padText('Explain', limits.promptMaxLength);
-const textAnswer = padText('I think', limits.answerMaxLength);
+const prompt = buildText('Explain', limits.promptMaxLength);
+const textAnswer = buildText('I think', limits.answerMaxLength);
 const choices = Array.from({ length: limits.maxChoices }, (_, index) =>
-  padText(`Choice ${index + 1}`, limits.choiceMaxLength),
+  buildText(`Choice ${index + 1}`, limits.choiceMaxLength),
 );
 
 /** A class with one ended session and one live one, with every text at its limit. */
 async function createLongTextSession() {
   const teacher = await createTeacher(
-    padText('Dr.', limits.displayNameMaxLength),
+    buildText('Dr.', limits.displayNameMaxLength),
   );
   const schoolClass = await createClass(teacher, {
-    name: padText('Period 3', limits.classNameMaxLength),
+    name: buildText('Period 3', limits.classNameMaxLength),
   });
   const students = await enrollStudents(
     schoolClass,
     ['Maximiliana-Guadalupe', 'Oluwadamilare', 'Bo'].map(name =>
-      padText(name, limits.displayNameMaxLength),
+      buildText(name, limits.displayNameMaxLength),
     ),
   );
   const target = await createTarget(teacher, {
     code: 'RATIOS-'.padEnd(limits.targetCodeMaxLength, 'PROPORTIONS'),
-    description: padText('Compare', limits.targetDescriptionMaxLength),
+    description: buildText('Compare', limits.targetDescriptionMaxLength),
   });
   const assessment = await createAssessment(teacher, {
-    title: padText('Unit rates', limits.assessmentTitleMaxLength),
+    title: buildText('Unit rates', limits.assessmentTitleMaxLength),
     questions: [
       { choices, correct: choices[0] },
       { type: 'text', choices: [], correct: choices[0] },
@@ -62,7 +57,7 @@ async function createLongTextSession() {
     ].map(fields =>
       buildQuestion({
         prompt,
-        explanation: padText('Divide', limits.explanationMaxLength),
+        explanation: buildText('Divide', limits.explanationMaxLength),
         points: limits.maxPoints,
         standardIds: [target.id],
         ...fields,

@@ -6,12 +6,7 @@ import { createClass, enrollStudents } from '../support/classes';
 import { createEditorDriver } from '../support/editor';
 import { pressButton } from '../support/interactions';
 import { createOrg } from '../support/orgs';
-
-function buildText(prefix: string, length: number) {
-  return (
-    `${prefix} `.padEnd(length - 1, 'interdisciplinary mathematics ') + 's'
-  );
-}
+import { buildText } from '../support/text';
 
 const TITLE = buildText('Review', limits.assessmentTitleMaxLength);
 

@@ -52,7 +52,7 @@ export function Chip({
 const useStyles = createStyles(({ colors }) => ({
   target: {
     minHeight: sizes.touchTarget,
-    maxWidth: 280,
+    maxWidth: 256,
     justifyContent: 'center',
   },
   chip: {

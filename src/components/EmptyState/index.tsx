@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { Column } from '../Stack';
 import { Text } from '../Text';
@@ -22,8 +23,14 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps) {
+  const { isShort } = useLayout();
   return (
-    <Column gap="lg" align="center" justify="center" style={styles.container}>
+    <Column
+      gap="lg"
+      align="center"
+      justify="center"
+      style={[styles.container, isShort && styles.short]}
+    >
       <Illustration icon={icon} badgeIcon={badgeIcon} />
       <Column gap="sm" style={styles.text}>
         <Text variant="title" role="heading" align="center">
@@ -40,5 +47,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xxl },
+  short: { paddingVertical: 0 },
   text: { width: '100%', maxWidth: 300 },
 });
