@@ -6,6 +6,7 @@ import {
   holdRequests,
   test,
 } from '../harness';
+import { openClass } from '../support/analytics';
 import { createClass, enrollStudents } from '../support/classes';
 import { createTaggedAssessment } from '../support/editor';
 import { getField, pressButton } from '../support/interactions';
@@ -38,10 +39,6 @@ async function createTeacherWithClasses() {
     note: 'Reteach unit rates',
   });
   return { teacher, schoolClass };
-}
-
-function openClass(page, name = 'Period 3 Math') {
-  return page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 }
 
 test('teacher home', async ({ openDevice, t }) => {

@@ -65,7 +65,7 @@ export function pressRow(page: Page, name: string) {
   return page.getByRole('button', { name }).last().click();
 }
 
-function openClass(page: Page, name = 'Period 3 Math') {
+export function openClass(page: Page, name = 'Period 3 Math') {
   return page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 }
 

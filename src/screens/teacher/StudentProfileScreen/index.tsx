@@ -42,7 +42,7 @@ export function StudentProfileScreen({ route }: ScreenProps<'StudentProfile'>) {
         <QueryState query={query} skeleton={<AnalyticsSkeleton />}>
           {data => (
             <>
-              {data.sessions.length > 0 && (
+              {data.overallMastery.questionCount > 0 && (
                 <MasterySummary mastery={data.overallMastery} />
               )}
               <SectionHeader title={t('profile.flags')} />
