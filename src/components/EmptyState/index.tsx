@@ -23,13 +23,13 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps) {
-  const { isShort } = useLayout();
+  const { isShort, isCompact } = useLayout();
   return (
     <Column
       gap="lg"
       align="center"
       justify="center"
-      style={[styles.container, isShort && styles.short]}
+      style={[styles.container, (isShort || isCompact) && styles.dense]}
     >
       <Illustration icon={icon} badgeIcon={badgeIcon} />
       <Column gap="sm" style={styles.text}>
@@ -47,6 +47,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xxl },
-  short: { paddingVertical: 0 },
+  dense: { paddingVertical: 0 },
   text: { width: '100%', maxWidth: 300 },
 });
