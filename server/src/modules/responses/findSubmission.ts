@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Clock } from '../../clock.ts';
+import { indexBy } from '../../collections.ts';
 import { createBatchedCall } from '../../db/batching.ts';
 import type { Role } from '../../http/authentication.ts';
 import type { ScoringRules } from '../scoring/index.ts';
@@ -16,21 +17,28 @@ interface AnswerTarget extends ScoringRules {
 
 /** `questionRunId` is null when the run is missing or the user never joined its class. */
 type Submission = {
-  tokenHash: string;
+  requestKey: string;
   userId: string;
   role: Role;
   hasOtherDevices: boolean;
 } & ({ questionRunId: null } | ({ questionRunId: string } & AnswerTarget));
 
-// The subquery hides the length of $1. Seeing it, PostgreSQL would plan every
+interface SubmissionRequest {
+  tokenHash: string;
+  questionRunId: string;
+}
+
+// The subqueries hide the arrays' length. Seeing it, PostgreSQL would plan every
 // execution anew, which takes longer than the execution.
 const FIND_SUBMISSIONS = `
-  select tokens.token_hash as "tokenHash", users.id as "userId", users.role, target.*,
+  select request.token_hash || request.run_id as "requestKey",
+    users.id as "userId", users.role, target.*,
     exists (
       select from tokens other_token
       where other_token.user_id = users.id and other_token.id <> tokens.id
     ) as "hasOtherDevices"
-  from tokens
+  from unnest((select $1::text[]), (select $2::text[])) as request(token_hash, run_id)
+  join tokens using (token_hash)
   join users on users.id = tokens.user_id
   left join lateral (
     select run.id as "questionRunId", run.state = 'open' as "isOpen",
@@ -48,27 +56,27 @@ const FIND_SUBMISSIONS = `
     join sessions on sessions.id = run.session_id
     join enrollments
       on enrollments.class_id = sessions.class_id and enrollments.student_id = users.id
-    where run.id = $2
+    where run.id = request.run_id::uuid
   ) target on true
-  where tokens.token_hash = any ((select $1::text[])::text[]) and tokens.expires_at > $3`;
+  where tokens.expires_at > $3`;
 
 /** Reads the token, the enrollment and the question. Gives undefined for an invalid token. */
 export function createFindSubmission(pool: Pool, clock: Clock) {
   return createBatchedCall(
-    (request: { tokenHash: string; questionRunId: string }) =>
-      request.questionRunId,
-    async requests => {
+    () => 'all',
+    async (requests: SubmissionRequest[]) => {
       const { rows } = await pool.query<Submission>({
         name: 'find_submissions',
         text: FIND_SUBMISSIONS,
         values: [
           requests.map(request => request.tokenHash),
-          requests[0].questionRunId,
+          requests.map(request => request.questionRunId),
           clock.now(),
         ],
       });
-      const rowsByTokenHash = new Map(rows.map(row => [row.tokenHash, row]));
-      return request => rowsByTokenHash.get(request.tokenHash);
+      const rowsByKey = indexBy(rows, row => row.requestKey);
+      return ({ tokenHash, questionRunId }: SubmissionRequest) =>
+        rowsByKey.get(tokenHash + questionRunId);
     },
   );
 }

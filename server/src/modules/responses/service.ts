@@ -82,10 +82,7 @@ async function publishTile(
 ) {
   const room = getTeacherRoom(sessionId);
   try {
-    const responseCounts = await answerStatements.countResponses({
-      classId,
-      questionRunId,
-    });
+    const responseCounts = await answerStatements.countResponses(questionRunId);
     publisher.publish(room, 'responseReceived', {
       sessionId,
       questionRunId,
