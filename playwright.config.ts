@@ -7,6 +7,7 @@ const variants = getVariants(process.env.VARIANTS ?? 'default');
 export default defineConfig<VariantOptions>({
   globalSetup: './e2e/harness/globalSetup.ts',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -50,6 +50,16 @@ test('standard detail and profile states', async ({ openDevice, t }) => {
   });
 });
 
+test('flag list states', async ({ openDevice, t }) => {
+  const device = await openDevice((await createClassOf(['Maya Chen'])).teacher);
+  await openClass(device.page);
+  await captureQueryStates(device, t, {
+    name: 'class-flags',
+    endpoint: 'GET /classes/*/flags',
+    openScreen: () => pressTab(device.page, t('classes:tabs.flags')),
+  });
+});
+
 test('flags and profile without data', async ({ openDevice, t }) => {
   const { page } = await openDevice(
     (await createClassOf(['Maya Chen'])).teacher,
