@@ -124,7 +124,7 @@ export const sessionScores = selectRows<
   SessionScore & { sessionId: string; studentId: string }
 >(participantScores);
 
-export interface SessionAverage {
+interface SessionAverage {
   sessionId: string;
   participantCount: number;
   averagePct: number | null;

@@ -1,5 +1,5 @@
 import { and, desc, eq } from 'drizzle-orm';
-import { groupBy, indexBy } from '../../collections.ts';
+import { groupBy } from '../../collections.ts';
 import type { AppContext } from '../../context.ts';
 import { sessions } from '../../db/schema/index.ts';
 import {
@@ -10,11 +10,9 @@ import {
 } from '../../http/cursor.ts';
 import { getOwnedClass } from '../classes/access.ts';
 import {
-  sessionAverages,
   standardMastery,
   studentMastery,
   studentStandardMastery,
-  type SessionAverage,
 } from './aggregations.ts';
 import type { SessionFilter } from './inputSchemas.ts';
 import {
@@ -27,21 +25,9 @@ import {
   matchSessions,
   type ResultScope,
 } from './resultSet.ts';
+import { addClassAverages } from './storedScores.ts';
 
 const PAGE_SIZE = 30;
-
-function addAverages<Session extends { id: string }>(
-  endedSessions: Session[],
-  averages: SessionAverage[],
-) {
-  const averageBySession = indexBy(averages, average => average.sessionId);
-  return endedSessions.map(session => ({
-    ...session,
-    participantCount: 0,
-    averagePct: null,
-    ...averageBySession.get(session.id),
-  }));
-}
 
 export async function getClassAnalytics(
   { db }: AppContext,
@@ -50,28 +36,27 @@ export async function getClassAnalytics(
   filter: SessionFilter,
 ) {
   const { name } = await getOwnedClass(db, teacherId, classId);
-  const scope: ResultScope = {
-    ...filter,
-    viewer: 'teacher',
-    classId,
-    needsStandardIds: true,
-  };
+  const scope: ResultScope = { ...filter, viewer: 'teacher', classId };
   const endedSessions = await listEndedSessions(db, matchSessions(scope));
-  const figures = await aggregateResults(db, scope, {
-    sessionAverages,
-    standardMastery,
-    studentMastery,
-    studentStandardMastery,
-  });
+  // The heat map costs as much as the other figures together, so it runs beside them.
+  const [heatMap, figures, averagedSessions] = await Promise.all([
+    aggregateResults(
+      db,
+      { ...scope, needsStandardIds: true },
+      { studentStandardMastery },
+    ),
+    aggregateResults(db, scope, { standardMastery, studentMastery }),
+    addClassAverages(db, classId, endedSessions),
+  ]);
   const cellsByStudent = groupBy(
-    figures.studentStandardMastery,
+    heatMap.studentStandardMastery,
     cell => cell.studentId,
   );
   const students = await rankRoster(db, classId, figures.studentMastery);
   return {
     className: name,
     standards: figures.standardMastery,
-    sessions: addAverages(endedSessions, figures.sessionAverages),
+    sessions: averagedSessions,
     students: students.map(student => ({
       ...student,
       standards: cellsByStudent.get(student.studentId) ?? [],
@@ -99,10 +84,5 @@ export async function listClassSessions(
   const { items, nextCursor } = toPage(rows, PAGE_SIZE, session =>
     formatCursor(session.startedAt, session.id),
   );
-  const figures = await aggregateResults(
-    db,
-    { viewer: 'teacher', classId, sessionIds: items.map(({ id }) => id) },
-    { sessionAverages },
-  );
-  return { items: addAverages(items, figures.sessionAverages), nextCursor };
+  return { items: await addClassAverages(db, classId, items), nextCursor };
 }

@@ -1,12 +1,14 @@
-import { avg, eq, sql } from 'drizzle-orm';
+import { avg, count, eq, sql } from 'drizzle-orm';
+import { indexBy } from '../../collections.ts';
 import type { Database } from '../../db/database.ts';
-import { sessions, storedScores } from '../../db/schema/index.ts';
+import { enrollments, sessions, storedScores } from '../../db/schema/index.ts';
+import { isEnrolledIn } from '../classes/access.ts';
 import { participantScores } from './aggregations.ts';
 import { selectResults } from './resultSet.ts';
 
-// Every student reads their class averages whenever the app opens or reconnects,
-// which is too often to compute them from a year of responses. After a session
-// ends, only a regrade changes its scores.
+// Averages and gradebooks span a year, and every student reads theirs whenever the
+// app opens: too often to compute from the responses. After a session ends, only a
+// regrade changes its scores.
 
 function selectScores(sessionIds: string[]) {
   const results = selectResults({ viewer: 'server', sessionIds });
@@ -31,12 +33,57 @@ export async function updateStoredScores(tx: Database, sessionId: string) {
     where student_id = "studentId" and session_id = "sessionId"`);
 }
 
+const averagePct = avg(storedScores.scorePct).mapWith(Number);
+
+/** The scores that a teacher sees: those of the students who are enrolled now. */
+function matchClassScores(classId: string, endedSessions: { id: string }[]) {
+  const sessionIds = endedSessions.map(session => session.id);
+  return sql`${storedScores.sessionId} = any(${sql.param(sessionIds)})
+    and ${storedScores.studentId} in (
+      select ${enrollments.studentId} from ${enrollments} where ${isEnrolledIn(classId)}
+    )`;
+}
+
+export function listClassScores(
+  db: Database,
+  classId: string,
+  endedSessions: { id: string }[],
+) {
+  return db
+    .select()
+    .from(storedScores)
+    .where(matchClassScores(classId, endedSessions));
+}
+
+export async function addClassAverages<Session extends { id: string }>(
+  db: Database,
+  classId: string,
+  endedSessions: Session[],
+) {
+  const averages = await db
+    .select({
+      id: storedScores.sessionId,
+      participantCount: count(),
+      averagePct,
+    })
+    .from(storedScores)
+    .where(matchClassScores(classId, endedSessions))
+    .groupBy(storedScores.sessionId);
+  const averagesById = indexBy(averages, average => average.id);
+  return endedSessions.map(session => ({
+    ...session,
+    participantCount: 0,
+    averagePct: null,
+    ...averagesById.get(session.id),
+  }));
+}
+
 /** The mean of the student's scores in ended sessions, by class id. */
 export async function getStudentClassAverages(db: Database, studentId: string) {
   const rows = await db
     .select({
       classId: sessions.classId,
-      averagePct: avg(storedScores.scorePct).mapWith(Number),
+      averagePct,
     })
     .from(storedScores)
     .innerJoin(sessions, eq(sessions.id, storedScores.sessionId))

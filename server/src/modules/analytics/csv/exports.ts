@@ -5,17 +5,13 @@ import {
 } from '../../../collections.ts';
 import type { AppContext } from '../../../context.ts';
 import { getOwnedClass } from '../../classes/access.ts';
-import { sessionScores } from '../aggregations.ts';
 import { getClassAnalytics } from '../classAnalytics.ts';
 import type { CsvQuery, SessionFilter } from '../inputSchemas.ts';
 import { listEndedSessions, listRosterWithFlags } from '../queries.ts';
-import {
-  aggregateResults,
-  matchSessions,
-  type ResultScope,
-} from '../resultSet.ts';
+import { matchSessions, type ResultScope } from '../resultSet.ts';
 import type { QuestionResult, SessionResults } from '../schemas.ts';
 import { getSessionResults } from '../sessionResults.ts';
+import { listClassScores } from '../storedScores.ts';
 import { createCsvFile, createDateFormatter, type Cell } from './csvFile.ts';
 import { csvLabels, type CsvLabels } from './labels.ts';
 
@@ -88,10 +84,8 @@ export async function exportGradebook(
   const { name } = await getOwnedClass(db, teacherId, classId);
   const scope: ResultScope = { ...filter, viewer: 'teacher', classId };
   const endedSessions = await listEndedSessions(db, matchSessions(scope));
-  const figures = await aggregateResults(db, scope, {
-    sessionScores,
-  });
-  const scores = figures.sessionScores.filter(row => row.scorePct !== null);
+  const classScores = await listClassScores(db, classId, endedSessions);
+  const scores = classScores.filter(row => row.scorePct !== null);
   const scoreByKey = indexBy(
     scores,
     score => `${score.sessionId} ${score.studentId}`,
