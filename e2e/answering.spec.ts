@@ -232,7 +232,7 @@ test('shows the score when the session ends', async ({ openDevice }) => {
   await endSession(teacher, session);
 
   await expect(page.getByText('1 of 2 points')).toBeVisible();
-  await expect(page.getByText('Not answered')).toBeVisible();
+  await expect(page.getByText('Skipped')).toBeVisible();
 });
 
 test('leads from the closing summary to the next session', async ({

@@ -61,5 +61,5 @@ it('does not call a question from before the student joined skipped', async () =
   await pressButton(/^Friday quiz, Period 3 Math/);
 
   expect(await screen.findByText('Before you joined')).toBeOnTheScreen();
-  expect(screen.queryByText('Not answered')).toBeNull();
+  expect(screen.queryByText('Skipped')).toBeNull();
 });
