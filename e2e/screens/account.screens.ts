@@ -7,7 +7,12 @@ import {
 } from '../harness';
 import { allowPasswordResets } from '../support/accounts';
 import { createClass, joinClass } from '../support/classes';
-import { closeSheet, getField, pressButton } from '../support/interactions';
+import {
+  closeSheet,
+  getField,
+  pressButton,
+  pressTab,
+} from '../support/interactions';
 import { captureQueryStates } from '../support/queryStates';
 
 test('sign in', async ({ openDevice, t }) => {
@@ -48,7 +53,7 @@ test('create account', async ({ openDevice, t }) => {
 
 test('account tab', async ({ openDevice, t }) => {
   const { page } = await openDevice(await createTeacher('Ms. Alvarez'));
-  await page.getByRole('tab', { name: t('common:tabs.account') }).click();
+  await pressTab(page, t('tabs.account'));
   await capture(page, 'account');
 
   const sheetLabels = {
@@ -67,8 +72,20 @@ test('account tab', async ({ openDevice, t }) => {
   await capture(page, 'privacy');
 });
 
+test('account tab of a student', async ({ openDevice, t }) => {
+  const { page, goOffline } = await openDevice(await createStudent());
+  await pressTab(page, t('tabs.account'));
+  await page.getByRole('button', { name: /Maya Chen/ }).click();
+  await page.getByRole('dialog').waitFor();
+  await capture(page, 'account-edit-name');
+  await closeSheet(page);
+
+  await goOffline();
+  await capture(page, 'account-offline');
+});
+
 async function openPasswordRecovery(page, t) {
-  await page.getByRole('tab', { name: t('common:tabs.account') }).click();
+  await pressTab(page, t('tabs.account'));
   await pressButton(page, t('account:recovery.title'));
 }
 

@@ -52,7 +52,7 @@ test('my progress', async ({ openDevice, t }) => {
   await capture(page, 'progress-session-review-offline');
   await restore();
   await goOnline();
-  await expect(page.getByText(t('answer:recap.answers'))).toBeVisible();
+  await expect(page.getByText(t('answer:outcomes.wrong'))).toBeVisible();
   await capture(page, 'progress-session-review');
 });
 

@@ -36,9 +36,14 @@ export function ScreenList<Item>({
   onRefresh,
   onEndReached,
 }: ScreenListProps<Item>) {
+  const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
   return (
     <FlashList
-      {...useScrollProps(onRefresh)}
+      {...scrollProps}
+      contentContainerStyle={[
+        contentContainerStyle,
+        items.length === 0 && styles.empty,
+      ]}
       renderScrollComponent={BodyScrollView}
       data={items}
       keyExtractor={getKey}
@@ -75,6 +80,8 @@ export function ScreenList<Item>({
 }
 
 const styles = StyleSheet.create({
+  // Lets the placeholder centre itself in the free space.
+  empty: { flexGrow: 1 },
   header: { paddingBottom: spacing.md },
   separated: { paddingTop: spacing.md },
 });

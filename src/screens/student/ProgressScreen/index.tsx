@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { GoalSheet } from '../../../components/GoalSheet';
 import { LargeHeader } from '../../../components/LargeHeader';
-import { QueryState } from '../../../components/QueryState';
+import { getVisibleData, QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenList';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -31,6 +31,10 @@ export function ProgressScreen({
   const navigation = useNavigation();
   const classId = route.params?.classId;
   const query = useProgress(classId);
+  const progress = getVisibleData(query);
+  const hasResults =
+    progress !== undefined &&
+    (progress.sessions.length > 0 || progress.standards.length > 0);
   const [goalValues, setGoalValues] = useState<GoalValues | null>(null);
 
   function openSession({ id }: { id: string }) {
@@ -38,20 +42,6 @@ export function ProgressScreen({
   }
 
   function renderSummary({ sessions, standards }: Schemas['Progress']) {
-    if (sessions.length === 0 && standards.length === 0) {
-      return (
-        <EmptyState
-          icon={ChartLine}
-          title={t('empty.title')}
-          message={t('empty.message')}
-        >
-          <Button
-            label={t('empty.action')}
-            onPress={() => tabs.navigate('StudentHome')}
-          />
-        </EmptyState>
-      );
-    }
     return (
       <>
         <TrendCard
@@ -86,11 +76,28 @@ export function ProgressScreen({
     );
   }
 
+  const placeholder = (
+    <QueryState query={query} skeleton={<AnalyticsSkeleton />}>
+      {() => (
+        <EmptyState
+          icon={ChartLine}
+          title={t('empty.title')}
+          message={t('empty.message')}
+        >
+          <Button
+            label={t('empty.action')}
+            onPress={() => tabs.navigate('StudentHome')}
+          />
+        </EmptyState>
+      )}
+    </QueryState>
+  );
+
   return (
     <Screen hasGradient>
       <ScreenList
         isGrouped
-        items={[...(query.data?.sessions ?? [])].reverse()}
+        items={[...(progress?.sessions ?? [])].reverse()}
         getKey={session => session.id}
         renderItem={renderSession}
         onRefresh={query.refetch}
@@ -101,11 +108,10 @@ export function ProgressScreen({
               classId={classId}
               onChange={id => tabs.setParams({ classId: id })}
             />
-            <QueryState query={query} skeleton={<AnalyticsSkeleton />}>
-              {renderSummary}
-            </QueryState>
+            {hasResults && renderSummary(progress)}
           </>
         }
+        placeholder={hasResults ? undefined : placeholder}
       />
       <GoalSheet
         initialValues={goalValues}
