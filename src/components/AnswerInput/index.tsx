@@ -39,7 +39,7 @@ export function AnswerInput({
   isDisabled = false,
 }: AnswerInputProps) {
   const { t } = useTranslation('answer');
-  const { isShort } = useLayout();
+  const { isDense } = useLayout();
 
   if (!isTypedAnswer(question)) {
     return (
@@ -82,7 +82,7 @@ export function AnswerInput({
         maxFontSizeMultiplier={1.3}
         style={[
           styles.number,
-          isShort && styles.shortField,
+          isDense && styles.denseNumber,
           value.length > 14 && styles.longNumber,
           value === '' && styles.placeholder,
         ]}
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     fontSize: 30,
     textAlign: 'center',
   },
-  shortField: {
+  denseNumber: {
     minHeight: sizes.touchTarget,
     paddingVertical: 0,
     fontSize: 24,

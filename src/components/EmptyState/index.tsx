@@ -23,13 +23,13 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps) {
-  const { isShort, isCompact } = useLayout();
+  const { isDense } = useLayout();
   return (
     <Column
       gap="lg"
       align="center"
       justify="center"
-      style={[styles.container, (isShort || isCompact) && styles.dense]}
+      style={[styles.container, isDense && styles.dense]}
     >
       <Illustration icon={icon} badgeIcon={badgeIcon} />
       <Column gap="sm" style={styles.text}>

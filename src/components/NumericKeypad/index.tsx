@@ -10,7 +10,7 @@ import { createStyles, radius, sizes, useTheme } from '../../theme';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { applyKey, KEY_ROWS, type Key } from './keys';
+import { applyKey, DENSE_KEY_ROWS, KEY_ROWS, type Key } from './keys';
 
 const KEY_PADDING = 3;
 
@@ -36,7 +36,7 @@ export function NumericKeypad({
   const { haptics } = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { isShort } = useLayout();
+  const { isDense, isShort } = useLayout();
   const spokenLabels: Partial<Record<Key, string>> = {
     backspace: t('keypad.backspace'),
     '/': t('keypad.slash'),
@@ -58,8 +58,9 @@ export function NumericKeypad({
         }}
         style={[
           styles.target,
-          !isShort && styles.tallTarget,
-          key === '0' && styles.wideTarget,
+          isShort && styles.shortTarget,
+          isDense && styles.narrowTarget,
+          !isDense && key === '0' && styles.wideTarget,
         ]}
       >
         <View style={styles.key}>
@@ -77,7 +78,7 @@ export function NumericKeypad({
 
   return (
     <View style={[styles.keypad, isDisabled && styles.disabled]}>
-      {KEY_ROWS.map((keys, index) => (
+      {(isDense ? DENSE_KEY_ROWS : KEY_ROWS).map((keys, index) => (
         <Row key={index}>{keys.map(renderKey)}</Row>
       ))}
     </View>
@@ -88,8 +89,9 @@ const useStyles = createStyles(({ colors }) => ({
   keypad: { margin: -KEY_PADDING },
   disabled: { opacity: 0.55 },
   // The gaps are part of the targets, so no tap falls between two keys.
-  target: { width: '25%', height: sizes.touchTarget, padding: KEY_PADDING },
-  tallTarget: { height: 56 },
+  target: { width: '25%', height: 56, padding: KEY_PADDING },
+  shortTarget: { height: sizes.touchTarget },
+  narrowTarget: { width: '20%' },
   wideTarget: { width: '50%' },
   key: {
     flex: 1,

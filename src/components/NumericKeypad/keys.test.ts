@@ -1,7 +1,11 @@
 import { limits } from '../../services/api';
-import { applyKey, type Key } from './keys';
+import { applyKey, DENSE_KEY_ROWS, KEY_ROWS, type Key } from './keys';
 
 const pressKeys = (...keys: Key[]) => keys.reduce(applyKey, '');
+
+it('has the same keys in both layouts', () => {
+  expect(DENSE_KEY_ROWS.flat().sort()).toEqual(KEY_ROWS.flat().sort());
+});
 
 it('types a negative fraction', () => {
   expect(pressKeys('-', '3', '/', '4')).toBe('-3/4');

@@ -9,6 +9,13 @@ export const KEY_ROWS = [
 
 export type Key = (typeof KEY_ROWS)[number][number];
 
+/** The same keys in one row fewer, which leaves room for the question. */
+export const DENSE_KEY_ROWS: Key[][] = [
+  ['7', '8', '9', '/', 'backspace'],
+  ['4', '5', '6', '-', ' '],
+  ['1', '2', '3', '0', '.'],
+];
+
 /** Returns the text after one key press. Minus toggles the sign, whenever it is pressed. */
 export function applyKey(text: string, key: Key): string {
   if (key === 'backspace') {

@@ -4,8 +4,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScreenScroll } from '../../../components/ScreenScroll';
 import type { StudentSnapshot } from '../../../utils/studentSnapshot';
 import { AnswerFrame } from './AnswerFrame';
-import { getUnsentAnswer } from './drafts';
-import { PreviousResult } from './QuestionResult';
 import { hasResultToShow } from './questionSelection';
 import { QuestionView } from './QuestionView';
 import { StatusLine } from './StatusLine';
@@ -40,18 +38,10 @@ export function LiveView({ snapshot, work, onChangeWork }: LiveViewProps) {
     );
   }
 
-  const previousResult = previous &&
+  const isPreviousVisible =
+    previous !== undefined &&
     previous.questionRun.id !== dismissedRunId &&
-    hasResultToShow(previous, drafts) && (
-      <PreviousResult
-        question={previous}
-        isCompact={current.type === 'numeric'}
-        unsentAnswer={getUnsentAnswer(previous, drafts)}
-        onDismiss={() =>
-          onChangeWork({ ...work, dismissedRunId: previous.questionRun.id })
-        }
-      />
-    );
+    hasResultToShow(previous, drafts);
   return (
     <QuestionView
       key={current.id}
@@ -59,7 +49,10 @@ export function LiveView({ snapshot, work, onChangeWork }: LiveViewProps) {
       question={current}
       drafts={drafts}
       inputGuard={inputGuard}
-      previousResult={previousResult}
+      previousQuestion={isPreviousVisible ? previous : undefined}
+      onDismissResult={({ questionRun }) =>
+        onChangeWork({ ...work, dismissedRunId: questionRun.id })
+      }
       onChangeDraft={draft =>
         onChangeWork({ ...work, drafts: { ...drafts, [current.id]: draft } })
       }

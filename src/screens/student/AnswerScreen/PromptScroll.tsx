@@ -13,7 +13,7 @@ interface PromptScrollProps extends PropsWithChildren {
 /** Takes only the height that it needs, and offers "Read more" when the keypad leaves it less. */
 export function PromptScroll({ onReadMore, children }: PromptScrollProps) {
   const { t } = useTranslation('answer');
-  const { gutter } = useLayout();
+  const { gutter, isDense } = useLayout();
   const [height, setHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isClipped = height > 0 && contentHeight - height > spacing.sm;
@@ -28,7 +28,11 @@ export function PromptScroll({ onReadMore, children }: PromptScrollProps) {
         onContentSizeChange={(_width, nextHeight) =>
           setContentHeight(nextHeight)
         }
-        contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+        contentContainerStyle={[
+          styles.content,
+          isDense && styles.denseContent,
+          { paddingHorizontal: gutter },
+        ]}
       >
         {children}
       </ScrollView>
@@ -49,6 +53,7 @@ export function PromptScroll({ onReadMore, children }: PromptScrollProps) {
 const styles = StyleSheet.create({
   container: { flexShrink: 1 },
   content: { gap: spacing.lg, paddingVertical: spacing.xs },
+  denseContent: { gap: spacing.sm },
   // The chip's touch target replaces part of the padding above the field.
-  more: { alignItems: 'center', marginBottom: -spacing.sm },
+  more: { alignItems: 'center', marginBottom: -spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AnswerInput } from '../../../components/AnswerInput';
 import { ScreenScroll } from '../../../components/ScreenScroll';
 import { useLayout } from '../../../hooks/useLayout';
@@ -26,7 +26,7 @@ export function QuestionBody({
   children,
 }: QuestionBodyProps) {
   const { t } = useTranslation('answer');
-  const { gutter } = useLayout();
+  const { gutter, isDense } = useLayout();
   const input = (
     <AnswerInput
       question={question}
@@ -40,7 +40,8 @@ export function QuestionBody({
   );
   if (!hasInput || question.type !== 'numeric') {
     return (
-      <ScreenScroll gap="lg">
+      // The key scrolls back to the top when the result replaces the input.
+      <ScreenScroll key={String(form.isEditing)} gap="lg">
         {children}
         {hasInput && input}
       </ScreenScroll>
@@ -50,9 +51,14 @@ export function QuestionBody({
   return (
     <>
       <PromptScroll onReadMore={onReadMore}>{children}</PromptScroll>
-      <View style={[styles.field, { paddingHorizontal: gutter }]}>{input}</View>
+      <View
+        style={{
+          paddingHorizontal: gutter,
+          paddingVertical: isDense ? spacing.sm : spacing.md,
+        }}
+      >
+        {input}
+      </View>
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { paddingVertical: spacing.md } });

@@ -15,7 +15,7 @@ import {
 } from '../../../utils/studentSnapshot';
 
 /** A longer prompt is set smaller, to leave room for the answer. */
-const LARGE_PROMPT_MAX_LENGTH = 160;
+export const LARGE_PROMPT_MAX_LENGTH = 160;
 /** A longer prompt is a passage, which is tiring to read in bold. */
 const BOLD_PROMPT_MAX_LENGTH = 300;
 
@@ -32,9 +32,9 @@ export function QuestionHeading({
   const { questionRun, previousAnswer, points } = question;
   const isAnswerable = isOpen(question);
   const prompt = question.prompt || (isAnswerable ? t('spokenPrompt') : '');
-  const { isShort } = useLayout();
+  const { isDense } = useLayout();
   const isLarge =
-    isAnswerable && !isShort && prompt.length <= LARGE_PROMPT_MAX_LENGTH;
+    isAnswerable && !isDense && prompt.length <= LARGE_PROMPT_MAX_LENGTH;
   const smallVariant =
     prompt.length <= BOLD_PROMPT_MAX_LENGTH ? 'heading' : 'bodyLarge';
 
@@ -45,9 +45,9 @@ export function QuestionHeading({
   }, [isAnswerable, prompt, questionRun.id]);
 
   return (
-    <Column gap={isShort ? 'sm' : 'md'}>
+    <Column gap={isDense ? 'sm' : 'md'}>
       <Row gap="sm" justify="space-between" isWrapping>
-        <Text variant="label" isSecondary>
+        <Text variant="label" isSecondary maxFontSizeMultiplier={1.5}>
           {t('position', {
             number: question.position + 1,
             total: questionCount,

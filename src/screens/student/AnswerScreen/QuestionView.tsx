@@ -1,6 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Calculator from 'lucide-react-native/icons/calculator';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useLayout } from '../../../hooks/useLayout';
@@ -13,8 +13,9 @@ import { AnswerFrame } from './AnswerFrame';
 import { getUnsentAnswer, type Drafts } from './drafts';
 import { LaunchProgress } from './LaunchProgress';
 import { OverviewButton } from './OverviewButton';
+import { PreviousResult } from './PreviousResult';
 import { QuestionBody } from './QuestionBody';
-import { QuestionHeading } from './QuestionHeading';
+import { LARGE_PROMPT_MAX_LENGTH, QuestionHeading } from './QuestionHeading';
 import { QuestionResult } from './QuestionResult';
 import {
   findNextIncomplete,
@@ -31,7 +32,9 @@ interface QuestionViewProps {
   question: StudentQuestion;
   drafts: Drafts;
   inputGuard: InputGuard;
-  previousResult: ReactNode;
+  /** The closed question whose result is shown above this one. */
+  previousQuestion: StudentQuestion | undefined;
+  onDismissResult: (previousQuestion: StudentQuestion) => void;
   onChangeDraft: (draft: string | undefined) => void;
   onSelect: (question: StudentQuestion) => void;
 }
@@ -42,7 +45,8 @@ export function QuestionView({
   question,
   drafts,
   inputGuard,
-  previousResult,
+  previousQuestion,
+  onDismissResult,
   onChangeDraft,
   onSelect,
 }: QuestionViewProps) {
@@ -54,14 +58,29 @@ export function QuestionView({
     onChangeDraft,
     isDisabled: inputGuard !== 'none',
   });
-  const [isKeypadHidden, setIsKeypadHidden] = useState(false);
+  const { isDense } = useLayout();
+  const [expandedSection, setExpandedSection] = useState<
+    'prompt' | 'previousResult' | null
+  >(null);
+  const isNumeric = question.type === 'numeric';
+  const isKeypadHidden = isNumeric && expandedSection !== null;
   const needsConfirmation = form.isEditing && inputGuard === 'confirmation';
   const listProps = { questions, drafts, onSelect };
-  const hasFreeMovement =
-    session.launchMode === 'concurrent' && questions.length > 1;
-  const { isShort, isCompact } = useLayout();
-  // The keypad leaves room for the question or the previous result, but not for both.
-  const isQuestionFirst = question.type === 'numeric' && (isShort || isCompact);
+  const hasTabs = session.launchMode === 'concurrent' && questions.length > 1;
+  const hasProgressBar = !hasTabs && !(isNumeric && isDense);
+  // A long prompt would push the result off the screen.
+  const isResultFirst = question.prompt.length > LARGE_PROMPT_MAX_LENGTH;
+  const result = !form.isEditing && (
+    <QuestionResult
+      question={question}
+      unsentAnswer={getUnsentAnswer(question, drafts)}
+    />
+  );
+
+  function startChange() {
+    setExpandedSection(null);
+    form.startChange();
+  }
 
   function renderFooter() {
     if (needsConfirmation) {
@@ -78,7 +97,7 @@ export function QuestionView({
         <Button
           label={t('input.textPlaceholder')}
           icon={Calculator}
-          onPress={() => setIsKeypadHidden(false)}
+          onPress={() => setExpandedSection(null)}
         />
       );
     }
@@ -91,7 +110,7 @@ export function QuestionView({
         remainingCount={
           questions.filter(item => isIncomplete(item, drafts)).length
         }
-        onChangeAnswer={isOpen(question) ? form.startChange : undefined}
+        onChangeAnswer={isOpen(question) ? startChange : undefined}
         onNextQuestion={next && (() => onSelect(next))}
       />
     );
@@ -100,26 +119,34 @@ export function QuestionView({
   return (
     <AnswerFrame
       session={session}
-      action={hasFreeMovement && <OverviewButton {...listProps} />}
+      action={hasTabs && <OverviewButton {...listProps} />}
       footer={renderFooter()}
     >
-      {hasFreeMovement && <QuestionTabs {...listProps} current={question} />}
+      {hasTabs && <QuestionTabs {...listProps} current={question} />}
       <QuestionBody
         question={question}
         form={form}
         hasInput={form.isEditing && !needsConfirmation && !isKeypadHidden}
-        onReadMore={() => setIsKeypadHidden(true)}
+        onReadMore={() => setExpandedSection('prompt')}
       >
-        {!hasFreeMovement && <LaunchProgress snapshot={snapshot} />}
-        {!isQuestionFirst && previousResult}
-        <QuestionHeading question={question} questionCount={questionCount} />
-        {!form.isEditing && (
-          <QuestionResult
-            question={question}
-            unsentAnswer={getUnsentAnswer(question, drafts)}
+        {hasProgressBar && <LaunchProgress snapshot={snapshot} />}
+        {previousQuestion && (
+          <PreviousResult
+            question={previousQuestion}
+            unsentAnswer={getUnsentAnswer(previousQuestion, drafts)}
+            isCollapsed={
+              (isNumeric || isDense) && expandedSection !== 'previousResult'
+            }
+            onExpand={() => setExpandedSection('previousResult')}
+            onDismiss={() => {
+              setExpandedSection(null);
+              onDismissResult(previousQuestion);
+            }}
           />
         )}
-        {isQuestionFirst && previousResult}
+        {isResultFirst && result}
+        <QuestionHeading question={question} questionCount={questionCount} />
+        {!isResultFirst && result}
       </QuestionBody>
     </AnswerFrame>
   );
