@@ -10,6 +10,7 @@ import { Row } from '../../../components/Stack';
 import { useLayout } from '../../../hooks/useLayout';
 import { useIsOnline } from '../../../store/connectionStore';
 import type { SessionAction, SessionActions } from './sessionActions';
+import { useIsDense } from './useIsDense';
 
 export interface ActionBarProps extends Partial<SessionActions> {
   isBusy: boolean;
@@ -36,6 +37,7 @@ export function ActionBar({
 }: ActionBarProps) {
   const { t } = useTranslation('live');
   const { isCompact } = useLayout();
+  const isDense = useIsDense();
   const isOnline = useIsOnline();
   const [pressedVariant, setPressedVariant] = useState('primary');
   return (
@@ -51,6 +53,7 @@ export function ActionBar({
                 key={variant}
                 {...(isCompact ? {} : ICONS[action.name])}
                 isFlexible
+                size={isDense ? 'small' : 'large'}
                 variant={variant}
                 label={t(`actions.${action.name}`)}
                 isLoading={isLoading}

@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import type { Schemas } from '../../../services/api';
 import { spacing } from '../../../theme';
+import { useIsDense } from './useIsDense';
 
 interface SessionHeaderProps {
   session: Schemas['SessionHeader'];
@@ -26,6 +27,7 @@ export function SessionHeader({
   const { t } = useTranslation('live');
   const navigation = useNavigation();
   const { isCompact } = useLayout();
+  const isDense = useIsDense();
   const endProps = {
     variant: 'secondary',
     label: t('endSession'),
@@ -37,7 +39,7 @@ export function SessionHeader({
     <Button {...endProps} size="small" />
   );
   return (
-    <Row gap="sm" style={styles.header}>
+    <Row gap="sm" style={[styles.header, isDense && styles.denseHeader]}>
       <IconButton
         icon={ChevronDown}
         label={t('minimize')}
@@ -73,4 +75,5 @@ export function SessionHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  denseHeader: { paddingVertical: 0 },
 });

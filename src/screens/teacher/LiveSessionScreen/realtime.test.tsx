@@ -4,6 +4,7 @@ import {
   renderLiveSession,
   SNAPSHOT_ENDPOINT,
 } from '../../../../dev/testing/renderLiveSession';
+import { setWindowSize } from '../../../../dev/testing/setWindowSize';
 import {
   buildFlag,
   buildResponseEvent,
@@ -23,6 +24,7 @@ function findTile(name) {
   return screen.findByRole('button', { name });
 }
 
+beforeEach(() => setWindowSize());
 afterEach(() => jest.restoreAllMocks());
 
 it('re-renders one tile and the totals for an answer, and not the grid', async () => {

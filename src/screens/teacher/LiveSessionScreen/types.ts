@@ -17,6 +17,8 @@ export interface PaneProps {
   view: QuestionView;
   /** Scrolls with the content where the screen is too short to pin it. */
   header?: ReactElement;
+  /** Follows the grid's last row where the screen is too short to pin it. */
+  footer?: ReactElement;
   onSelectStudent: (studentId: string) => void;
   onRepeat: (runId: string) => void;
 }

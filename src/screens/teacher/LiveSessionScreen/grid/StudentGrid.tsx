@@ -22,7 +22,12 @@ function getUnansweredState(
   return run ? 'waiting' : 'here';
 }
 
-export function StudentGrid({ view, header, onSelectStudent }: PaneProps) {
+export function StudentGrid({
+  view,
+  header,
+  footer,
+  onSelectStudent,
+}: PaneProps) {
   const { session, students, flags } = view.outline;
   const { fontScale, ...windowSize } = useWindowDimensions();
   // The window stands in until the first layout.
@@ -61,6 +66,8 @@ export function StudentGrid({ view, header, onSelectStudent }: PaneProps) {
         )}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={footer && styles.footer}
         contentContainerStyle={styles.content}
       />
     </View>
@@ -71,4 +78,5 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingHorizontal: spacing.lg - TILE_GAP / 2 },
   header: { paddingHorizontal: TILE_GAP / 2 },
+  footer: { padding: TILE_GAP / 2, paddingBottom: TILE_GAP },
 });

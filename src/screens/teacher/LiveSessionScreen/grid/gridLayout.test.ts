@@ -9,6 +9,12 @@ it('fits 35 students on a phone in five columns', () => {
   });
 });
 
+it('keeps five columns on a 360 pt screen', () => {
+  expect(
+    getGridLayout({ ...phone, width: 328, studentCount: 35 }).columnCount,
+  ).toBe(5);
+});
+
 it('gives a small class larger tiles', () => {
   expect(getGridLayout({ ...phone, studentCount: 12 })).toMatchObject({
     columnCount: 3,

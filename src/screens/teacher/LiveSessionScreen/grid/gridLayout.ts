@@ -4,9 +4,11 @@ export const TILE_GAP = 6;
 /** Tile text grows up to this scale; the tiles grow with it. */
 export const MAX_TILE_FONT_SCALE = 1.5;
 
-const MIN_TILE_WIDTH = 64;
+const MIN_TILE_WIDTH = 60;
 const LARGE_TILE_WIDTH = 84;
 const MAX_TILE_WIDTH = 120;
+/** The height of a tile's two lines of text with their padding. */
+const TILE_CONTENT_HEIGHT = 39;
 const PREFERRED_TILE_HEIGHT = 54;
 const MAX_TILE_HEIGHT = 68;
 
@@ -37,7 +39,8 @@ export function getGridLayout(space: GridSpace) {
     columnCount += 1;
   }
   const tileHeight = Math.max(
-    sizes.touchTarget * scale,
+    sizes.touchTarget,
+    TILE_CONTENT_HEIGHT * scale,
     Math.min(MAX_TILE_HEIGHT * scale, getFittingHeight(columnCount)),
   );
   const isLarge =

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../../../components/Stack';
 import { useLayout } from '../../../../hooks/useLayout';
 import { spacing } from '../../../../theme';
 import { InsightBar } from '../grid/InsightBar';
 import { StudentGrid } from '../grid/StudentGrid';
-import { QuestionSummary } from '../QuestionSummary';
+import { DenseSummary } from '../summary/DenseSummary';
+import { QuestionSummary } from '../summary/QuestionSummary';
 import type { PaneProps } from '../types';
+import { useIsDense } from '../useIsDense';
 import { AnswersPane } from './AnswersPane';
 import { EmptyRosterPane } from './EmptyRosterPane';
 import { GroupsPane } from './GroupsPane';
@@ -22,9 +24,6 @@ const PANES = {
 
 const ANSWER_PANE_NAMES: PaneName[] = ['answers', 'groups'];
 
-/** In a shorter window, a pinned summary would leave too little room for the pane. */
-const MIN_PINNED_HEIGHT = 700;
-
 interface TabbedPaneProps extends PaneProps, PaneTabsProps {
   hasSummary: boolean;
   bottomBar?: ReactElement;
@@ -38,16 +37,16 @@ function TabbedPane({
   bottomBar,
   ...paneProps
 }: TabbedPaneProps) {
-  const { height, fontScale } = useWindowDimensions();
+  const isDense = useIsDense();
   const { view } = paneProps;
-  const isPinned = height / fontScale >= MIN_PINNED_HEIGHT;
   const name = names.includes(selectedName) ? selectedName : 'students';
   const isRosterMissing =
     view.outline.students.length === 0 && !ANSWER_PANE_NAMES.includes(name);
   const Pane = isRosterMissing ? EmptyRosterPane : PANES[name];
+  const Summary = isDense ? DenseSummary : QuestionSummary;
   const header = (
-    <Column gap="sm" style={styles.header}>
-      {hasSummary && <QuestionSummary view={view} />}
+    <Column gap="sm" style={isDense ? styles.denseHeader : styles.header}>
+      {hasSummary && <Summary view={view} />}
       {names.length > 1 && (
         <PaneTabs names={names} selectedName={name} onSelect={onSelect} />
       )}
@@ -55,8 +54,8 @@ function TabbedPane({
   );
   return (
     <Column isFlexible>
-      {isPinned && <View style={styles.padded}>{header}</View>}
-      <Pane {...paneProps} header={isPinned ? undefined : header} />
+      {!isDense && <View style={styles.padded}>{header}</View>}
+      <Pane {...paneProps} header={isDense ? header : undefined} />
       {bottomBar && (
         <View style={[styles.padded, styles.bottomBar]}>{bottomBar}</View>
       )}
@@ -72,6 +71,7 @@ interface SessionPanesProps extends PaneProps {
 /** One pane at a time on a phone; the grid beside the answers on a tablet. */
 export function SessionPanes({ notice, ...paneProps }: SessionPanesProps) {
   const { isWide } = useLayout();
+  const isDense = useIsDense();
   const [mainName, setMainName] = useState<PaneName>('students');
   const [sideName, setSideName] = useState<PaneName>('answers');
   const { view } = paneProps;
@@ -92,7 +92,8 @@ export function SessionPanes({ notice, ...paneProps }: SessionPanesProps) {
         names={[...studentPaneNames, ...(isWide ? [] : ANSWER_PANE_NAMES)]}
         selectedName={mainName}
         onSelect={setMainName}
-        bottomBar={notice ?? insightBar}
+        footer={isDense ? insightBar : undefined}
+        bottomBar={isDense ? notice : (notice ?? insightBar)}
       />
       {isWide && (
         <TabbedPane
@@ -110,5 +111,6 @@ export function SessionPanes({ notice, ...paneProps }: SessionPanesProps) {
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: spacing.lg },
   header: { paddingTop: spacing.xs, paddingBottom: 5 },
+  denseHeader: { paddingBottom: 3 },
   bottomBar: { paddingTop: 3, paddingBottom: 6 },
 });
