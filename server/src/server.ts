@@ -7,7 +7,7 @@ import type { Config } from './config.ts';
 import { createContext } from './context.ts';
 import { requireMigratedDatabase } from './db/migrate.ts';
 import { closePool, createPool } from './db/pool.ts';
-import { startDeadlineJob } from './modules/sessions/deadlineJob.ts';
+import { startJobs } from './jobs.ts';
 import { handleSessionSockets } from './modules/sessions/socketHandlers.ts';
 import { connectAdapter } from './realtime/adapter.ts';
 import { createEventRelay } from './realtime/eventRelay.ts';
@@ -70,10 +70,10 @@ export async function startServer(
   io.attach(httpServer);
   const port = await listen(httpServer, host, config.port);
   const stopProcessMonitor = startProcessMonitor(io, logger);
-  const stopDeadlineJob = startDeadlineJob(context);
+  const stopJobs = startJobs(context);
 
   async function close() {
-    await stopDeadlineJob();
+    await stopJobs();
     await drainConnections(httpServer, io);
     await closePool(pool);
     eventRelay.flushEvents();

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { storePendingTotals } from '../../src/modules/analytics/storedTotals.ts';
 import { registerStudent, registerTeacher } from '../support/clients.ts';
 import {
   getAnalytics,
@@ -28,6 +29,8 @@ const NO_MASTERY = {
   possiblePoints: 0,
   masteryPct: null,
 };
+
+const studentIndexes = [...Array(STUDENT_COUNT).keys()];
 
 const server = await startTestServer();
 
@@ -127,10 +130,24 @@ async function compareClassAverage(history, fixture, studentIndex: number) {
   ]);
 }
 
+async function compareFigures(history, fixture) {
+  const enrolledIndexes = studentIndexes.filter(
+    index => !history.removals[index],
+  );
+
+  await compareSessionScores(history, fixture, enrolledIndexes);
+  await compareClassMastery(history, fixture, enrolledIndexes);
+  for (const index of studentIndexes) {
+    await compareProgress(history, fixture, index);
+  }
+  for (const index of enrolledIndexes) {
+    await compareClassAverage(history, fixture, index);
+  }
+}
+
 it(
-  'agrees with a plain calculation over random histories',
+  'agrees with a plain calculation over random histories, before and after their totals are stored',
   async () => {
-    const studentIndexes = [...Array(STUDENT_COUNT).keys()];
     const teacher = await registerTeacher(server);
 
     const property = fc.asyncProperty(historyArbitrary, async history => {
@@ -141,18 +158,10 @@ it(
       );
       const stored = await storeHistory(server, teacher, students, history);
       const fixture = { teacher, students, ...stored };
-      const enrolledIndexes = studentIndexes.filter(
-        index => !history.removals[index],
-      );
 
-      await compareSessionScores(history, fixture, enrolledIndexes);
-      await compareClassMastery(history, fixture, enrolledIndexes);
-      for (const index of studentIndexes) {
-        await compareProgress(history, fixture, index);
-      }
-      for (const index of enrolledIndexes) {
-        await compareClassAverage(history, fixture, index);
-      }
+      await compareFigures(history, fixture);
+      await storePendingTotals(server.db);
+      await compareFigures(history, fixture);
     });
 
     await fc.assert(property, {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { storePendingTotals } from '../../src/modules/analytics/storedTotals.ts';
 import { createAssessment, createTarget } from '../support/assessments.ts';
 import { createClass, joinClass, removeStudent } from '../support/classes.ts';
 import { CORRECT, WRONG } from '../support/history.ts';
@@ -47,6 +48,8 @@ export const historyArbitrary = fc.record({
     fc.record({
       kind: fc.constantFrom('formative', 'summative'),
       showFeedback: fc.boolean(),
+      /** Whether the regrades follow the session's end and the storing of its totals. */
+      isRegradedLate: fc.boolean(),
       absences: generatePerStudent(generateRareBoolean()),
       questions: fc.array(questionArbitrary, { minLength: 1, maxLength: 4 }),
     }),
@@ -101,11 +104,21 @@ export async function storeHistory(server, teacher, students, history) {
       }
       await closeQuestionRun(teacher, questionRun);
     }
+    if (!plan.isRegradedLate) {
+      await regradeQuestion(session, plan, position);
+    }
+  }
+
+  async function regradeQuestion(session, plan, position: number) {
+    const question = plan.questions[position];
     const { id } = session.questions[position];
-    if (questionRun && !question.isOpenEnded && question.hasOverride) {
+    if (question.runs.length === 0 || question.isOpenEnded) {
+      return;
+    }
+    if (question.hasOverride) {
       await overrideScore(teacher, { id }, WRONG, true).expect(200);
     }
-    if (questionRun && !question.isOpenEnded && question.isExcluded) {
+    if (question.isExcluded) {
       await teacher
         .patch(`/session-questions/${id}`, { isExcluded: true })
         .expect(200);
@@ -136,6 +149,12 @@ export async function storeHistory(server, teacher, students, history) {
       history.lastSessionState === 'ended'
     ) {
       await endSession(teacher, session);
+    }
+    if (plan.isRegradedLate) {
+      await storePendingTotals(server.db);
+      for (const position of plan.questions.keys()) {
+        await regradeQuestion(session, plan, position);
+      }
     }
   }
   await joinStudentsUpTo(Infinity);

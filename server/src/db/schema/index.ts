@@ -8,3 +8,4 @@ export * from './orgs.ts';
 export * from './sessions.ts';
 export * from './standards.ts';
 export * from './storedScores.ts';
+export * from './storedTotals.ts';

@@ -56,6 +56,8 @@ export const sessions = pgTable(
     createdAt: instantColumn().notNull(),
     startedAt: instantColumn(),
     endedAt: instantColumn(),
+    /** The `invalidate_stored_totals` trigger clears it when a question is regraded. */
+    hasStoredTotals: boolean().notNull().default(false),
   },
   table => [
     index().on(table.classId, table.startedAt),
@@ -63,6 +65,9 @@ export const sessions = pgTable(
     uniqueIndex('sessions_live_class')
       .on(table.classId)
       .where(sql`${table.state} = 'live'`),
+    index('sessions_pending_totals')
+      .on(table.id)
+      .where(sql`${table.state} = 'ended' and not ${table.hasStoredTotals}`),
     check(
       'sessions_started_at',
       sql`(${table.state} = 'draft') = (${table.startedAt} is null)`,

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { limits } from '../../limits.ts';
 import type { Mastery, MasteryTotals, SessionScore } from './schemas.ts';
 
-// Subqueries for `aggregateResults`, over the `results` that resultSet.ts defines.
+// Subqueries for `aggregateResults`, over the relations that it lists.
 
 function selectRows<Row>(query: SQL) {
   return sql<
@@ -21,23 +21,43 @@ const pointColumns = sql`
   coalesce(sum(earned), 0) as "earnedPoints",
   coalesce(sum(possible), 0) as "possiblePoints"`;
 
-/** For a group that has one row per distinct question. */
-const masteryColumns = sql`
-  count(*) as "questionCount",
-  ${pointColumns},
-  case when count(*) >= ${limits.minMasteryQuestions} then ${percentage} end as "masteryPct"`;
+function buildMasteryColumns(questionCount: SQL) {
+  return sql`
+    ${questionCount} as "questionCount",
+    ${pointColumns},
+    case when ${questionCount} >= ${limits.minMasteryQuestions} then ${percentage} end as "masteryPct"`;
+}
+
+/** For a group of totals that has at most one row per session. */
+const masteryColumns = buildMasteryColumns(
+  // The casts avoid summing as `numeric`, which is slower.
+  sql`coalesce(sum(bit_count(question_mask)::int), 0)`,
+);
+
+/** Merges the students' totals, so that a question counts once however many answered it. */
+function poolStudents(totals: SQL) {
+  return sql`(
+    select
+      session_id,
+      standard_id,
+      sum(earned)::int as earned,
+      sum(possible)::int as possible,
+      bit_or(question_mask) as question_mask
+    from ${totals}
+    where question_mask is not null
+    group by session_id, standard_id
+  ) pooled_total`;
+}
 
 /** One row per question, with the points of all its students pooled. */
-const pooledQuestions = sql`(
-  select question_id, sum(earned) as earned, sum(possible) as possible
-  from results
-  where counts_toward_mastery
-  group by question_id
-) pooled_question`;
-
 const latestQuestions = sql`(
   select pooled_question.*, question.session_id, question.position, question.prompt
-  from ${pooledQuestions}
+  from (
+    select question_id, sum(earned) as earned, sum(possible) as possible
+    from results
+    where counts_toward_mastery
+    group by question_id
+  ) pooled_question
   join session_questions question on question.id = question_id
   order by question.closed_at desc, question.position desc
 )`;
@@ -46,21 +66,17 @@ export const participantScores = sql`
   select
     session_id as "sessionId",
     student_id as "studentId",
-    ${pointColumns},
-    ${percentage} as "scorePct"
-  from results
-  group by session_id, student_id`;
+    coalesce(score_earned, 0) as "earnedPoints",
+    coalesce(score_possible, 0) as "possiblePoints",
+    100 * score_earned::float8 / score_possible as "scorePct"
+  from totals`;
 
 /** Lowest first; standards without enough data last. */
 export const standardMastery = selectRows<Mastery>(sql`
   select standard.code, standard.description, mastery.*
   from (
     select standard_id as "standardId", ${masteryColumns}
-    from ${pooledQuestions}
-    -- A plain join could be planned as a scan of every class's tags.
-    cross join unnest(array(
-      select standard_id from session_question_standards where question_id = pooled_question.question_id
-    )) standard_id
+    from ${poolStudents(sql`standard_totals`)}
     group by standard_id
   ) mastery
   join standards standard on standard.id = mastery."standardId"
@@ -68,28 +84,26 @@ export const standardMastery = selectRows<Mastery>(sql`
 
 /** Each question once, whatever its tags. */
 export const overallMastery = selectRow<MasteryTotals>(sql`
-  select ${masteryColumns} from ${pooledQuestions}`);
+  select ${masteryColumns} from ${poolStudents(sql`totals`)}`);
 
 export const recentMastery = selectRow<MasteryTotals>(sql`
-  select ${masteryColumns}
+  select ${buildMasteryColumns(sql`count(*)`)}
   from (${latestQuestions} limit ${limits.recentMasteryQuestions}) question`);
 
 export const studentMastery = selectRows<
   MasteryTotals & { studentId: string }
 >(sql`
   select student_id as "studentId", ${masteryColumns}
-  from results
-  where counts_toward_mastery
+  from totals
   group by student_id`);
 
-/** Requires a scope with `needsStandardIds`. */
 export const studentStandardMastery = selectRows<
   MasteryTotals & { studentId: string; standardId: string }
 >(sql`
-  select student_id as "studentId", unnest(standard_ids) as "standardId", ${masteryColumns}
-  from results
-  where counts_toward_mastery
-  group by "studentId", "standardId"`);
+  select student_id as "studentId", standard_id as "standardId", ${masteryColumns}
+  from standard_totals
+  where question_mask is not null
+  group by student_id, standard_id`);
 
 /** The pooled points of each question, latest first. */
 export const questionScores = selectRows<
@@ -116,8 +130,8 @@ export const pooledSessionScores = selectRows<{
   scorePct: number;
 }>(sql`
   select session_id as "sessionId", ${percentage} as "scorePct"
-  from results
-  where counts_toward_mastery
+  from totals
+  where question_mask is not null
   group by session_id`);
 
 export const sessionScores = selectRows<

@@ -9,6 +9,7 @@ import {
   type Cursor,
 } from '../../http/cursor.ts';
 import { getOwnedClass } from '../classes/access.ts';
+import { aggregateResults } from './aggregateResults.ts';
 import {
   standardMastery,
   studentMastery,
@@ -20,11 +21,7 @@ import {
   rankRoster,
   selectEndedSessions,
 } from './queries.ts';
-import {
-  aggregateResults,
-  matchSessions,
-  type ResultScope,
-} from './resultSet.ts';
+import { matchSessions, type ResultScope } from './resultSet.ts';
 import { addClassAverages } from './storedScores.ts';
 
 const PAGE_SIZE = 30;
@@ -38,18 +35,16 @@ export async function getClassAnalytics(
   const { name } = await getOwnedClass(db, teacherId, classId);
   const scope: ResultScope = { ...filter, viewer: 'teacher', classId };
   const endedSessions = await listEndedSessions(db, matchSessions(scope));
-  // The heat map costs as much as the other figures together, so it runs beside them.
-  const [heatMap, figures, averagedSessions] = await Promise.all([
-    aggregateResults(
-      db,
-      { ...scope, needsStandardIds: true },
-      { studentStandardMastery },
-    ),
-    aggregateResults(db, scope, { standardMastery, studentMastery }),
+  const [figures, averagedSessions] = await Promise.all([
+    aggregateResults(db, scope, {
+      standardMastery,
+      studentMastery,
+      studentStandardMastery,
+    }),
     addClassAverages(db, classId, endedSessions),
   ]);
   const cellsByStudent = groupBy(
-    heatMap.studentStandardMastery,
+    figures.studentStandardMastery,
     cell => cell.studentId,
   );
   const students = await rankRoster(db, classId, figures.studentMastery);

@@ -1,5 +1,4 @@
 import { and, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
-import { getFirstRow, type Database } from '../../db/database.ts';
 import { sessions } from '../../db/schema/index.ts';
 import { isWithinEnrollmentGap } from '../classes/enrollmentGaps.ts';
 import type { SessionFilter } from './inputSchemas.ts';
@@ -7,8 +6,6 @@ import type { SessionFilter } from './inputSchemas.ts';
 interface ScopeFilter extends SessionFilter {
   sessionIds?: string[];
   standardId?: string;
-  /** Fills `results.standard_ids`, at the cost of one index lookup per question. */
-  needsStandardIds?: boolean;
 }
 
 /**
@@ -84,12 +81,12 @@ function selectParticipants({ viewer, studentId }: ResultScope) {
 }
 
 /** The launched, scored questions of the current `sessions` row that are not excluded. */
-function selectScoredQuestions({ standardId, needsStandardIds }: ResultScope) {
+function selectScoredQuestions({ standardId }: ResultScope) {
   const standardIds = sql`array(
     select standard_id from session_question_standards where question_id = question.id
   )`;
   return sql`
-    select id, points, closed_at, ${needsStandardIds ? standardIds : sql`null`} as standard_ids
+    select id, position, points, closed_at, ${standardIds} as standard_ids
     from session_questions question
     where session_id = sessions.id
       and is_scored
@@ -106,7 +103,7 @@ function selectScoredQuestions({ standardId, needsStandardIds }: ResultScope) {
  * LATERAL evaluates one session at a time through indexes, so the cost is
  * linear in the sessions selected, whatever the tables' sizes and statistics.
  */
-export function selectResults(scope: ResultScope) {
+export function selectResults(scope: ResultScope, sessionCondition?: SQL) {
   const isAnswered = sql`question.id = any(participant.answered_ids)`;
   const isWithinGap = isWithinEnrollmentGap(
     { classId: sessions.classId, studentId: sql`participant.student_id` },
@@ -127,6 +124,7 @@ export function selectResults(scope: ResultScope) {
       select
         participant.student_id,
         question.id as question_id,
+        question.position,
         case when question.id = any(participant.correct_ids) then question.points else 0 end as earned,
         question.points as possible,
         ${isAnswered} as is_answered,
@@ -137,22 +135,5 @@ export function selectResults(scope: ResultScope) {
       from participant
       left join question on ${isAnswered} or ${wasEnrolled}
     ) result
-    where ${matchSessions(scope)}`;
-}
-
-/** Computes aggregations of `results` in one statement, so that they share one scan and one snapshot. */
-export async function aggregateResults<Fields extends Record<string, SQL>>(
-  db: Database,
-  scope: ResultScope,
-  aggregations: Fields,
-) {
-  const columns = Object.entries(aggregations).map(
-    ([name, aggregation]) => sql`${aggregation} as ${sql.identifier(name)}`,
-  );
-  const { rows } = await db.execute<{
-    [Name in keyof Fields]: Fields[Name]['_']['type'];
-  }>(
-    sql`with results as (${selectResults(scope)}) select ${sql.join(columns, sql`, `)}`,
-  );
-  return getFirstRow(rows);
+    where ${and(matchSessions(scope), sessionCondition)}`;
 }

@@ -14,7 +14,7 @@ import {
 } from './aggregations.ts';
 import { findLowestAccuracyQuestion } from './lowestAccuracyQuestion.ts';
 import { EMPTY_SCORE, listRosterWithFlags } from './queries.ts';
-import { aggregateResults } from './resultSet.ts';
+import { aggregateResults } from './aggregateResults.ts';
 import type { QuestionResult, SessionResults } from './schemas.ts';
 
 async function listQuestionResults(

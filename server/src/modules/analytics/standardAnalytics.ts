@@ -5,6 +5,7 @@ import type { Database } from '../../db/database.ts';
 import { sessions, standards } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
 import { getOwnedClass } from '../classes/access.ts';
+import { aggregateResults } from './aggregateResults.ts';
 import {
   overallMastery,
   pooledSessionScores,
@@ -14,11 +15,7 @@ import {
 } from './aggregations.ts';
 import type { SessionFilter } from './inputSchemas.ts';
 import { rankRoster, startedAtColumn } from './queries.ts';
-import {
-  aggregateResults,
-  matchSessions,
-  type ResultScope,
-} from './resultSet.ts';
+import { matchSessions, type ResultScope } from './resultSet.ts';
 
 /** A deleted target is still found, because past results keep it. */
 async function getStandard(db: Database, teacherId: string, id: string) {

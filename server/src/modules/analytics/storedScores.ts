@@ -1,18 +1,21 @@
-import { avg, count, eq, sql } from 'drizzle-orm';
+import { and, avg, count, eq, isNotNull, sql } from 'drizzle-orm';
 import { indexBy } from '../../collections.ts';
 import type { Database } from '../../db/database.ts';
 import { enrollments, sessions, storedScores } from '../../db/schema/index.ts';
 import { isEnrolledIn } from '../classes/access.ts';
 import { participantScores } from './aggregations.ts';
-import { selectResults } from './resultSet.ts';
+import { computeTotals } from './totals.ts';
 
 // Averages and gradebooks span a year, and every student reads theirs whenever the
 // app opens: too often to compute from the responses. After a session ends, only a
 // regrade changes its scores.
 
 function selectScores(sessionIds: string[]) {
-  const results = selectResults({ viewer: 'server', sessionIds });
-  return sql`(with results as (${results}) ${participantScores}) score`;
+  const totals = computeTotals({ viewer: 'server', sessionIds });
+  return sql`(
+    with totals as (select * from (${totals}) total where standard_id is null)
+    ${participantScores}
+  ) score`;
 }
 
 /** Call it in the transaction that ends the sessions. */
@@ -44,15 +47,27 @@ function matchClassScores(classId: string, endedSessions: { id: string }[]) {
     )`;
 }
 
+/** A row per session that has a score. A row per score would take twice as long to decode. */
 export function listClassScores(
   db: Database,
   classId: string,
   endedSessions: { id: string }[],
 ) {
   return db
-    .select()
+    .select({
+      sessionId: storedScores.sessionId,
+      scorePctByStudent: sql<
+        Record<string, number>
+      >`json_object_agg(${storedScores.studentId}, ${storedScores.scorePct})`,
+    })
     .from(storedScores)
-    .where(matchClassScores(classId, endedSessions));
+    .where(
+      and(
+        matchClassScores(classId, endedSessions),
+        isNotNull(storedScores.scorePct),
+      ),
+    )
+    .groupBy(storedScores.sessionId);
 }
 
 export async function addClassAverages<Session extends { id: string }>(

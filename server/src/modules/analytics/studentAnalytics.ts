@@ -15,6 +15,7 @@ import {
   rosterNameColumn,
   type EnrollmentKey,
 } from '../classes/access.ts';
+import { aggregateResults } from './aggregateResults.ts';
 import {
   overallMastery,
   sessionScores,
@@ -22,11 +23,7 @@ import {
 } from './aggregations.ts';
 import type { ProgressQuery, SessionFilter } from './inputSchemas.ts';
 import { EMPTY_SCORE, listEndedSessions } from './queries.ts';
-import {
-  aggregateResults,
-  matchSessions,
-  type ResultScope,
-} from './resultSet.ts';
+import { matchSessions, type ResultScope } from './resultSet.ts';
 import type { SessionScore } from './schemas.ts';
 
 function addScores<Session extends { id: string }>(

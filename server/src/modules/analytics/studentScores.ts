@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database.ts';
 import { sessionScores } from './aggregations.ts';
-import { aggregateResults } from './resultSet.ts';
+import { aggregateResults } from './aggregateResults.ts';
 
 /** The score in an ended session, or null without a response or a scored question. */
 export async function getStudentSessionScore(

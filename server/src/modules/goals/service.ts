@@ -12,7 +12,7 @@ import { limits } from '../../limits.ts';
 import { lockUser } from '../accounts/users.ts';
 import { standardMastery } from '../analytics/aggregations.ts';
 import { EMPTY_MASTERY } from '../analytics/queries.ts';
-import { aggregateResults } from '../analytics/resultSet.ts';
+import { aggregateResults } from '../analytics/aggregateResults.ts';
 import { isSelectableBy } from '../standards/access.ts';
 import type { GoalInput } from './schemas.ts';
 

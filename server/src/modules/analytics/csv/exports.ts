@@ -85,13 +85,8 @@ export async function exportGradebook(
   const scope: ResultScope = { ...filter, viewer: 'teacher', classId };
   const endedSessions = await listEndedSessions(db, matchSessions(scope));
   const classScores = await listClassScores(db, classId, endedSessions);
-  const scores = classScores.filter(row => row.scorePct !== null);
-  const scoreByKey = indexBy(
-    scores,
-    score => `${score.sessionId} ${score.studentId}`,
-  );
-  const scoredIds = new Set(scores.map(score => score.sessionId));
-  const sessions = endedSessions.filter(session => scoredIds.has(session.id));
+  const scoresBySession = indexBy(classScores, scores => scores.sessionId);
+  const sessions = endedSessions.filter(({ id }) => scoresBySession.has(id));
   const header = [
     labels.student,
     labels.average,
@@ -102,7 +97,7 @@ export async function exportGradebook(
   const roster = await listRosterWithFlags(db, classId);
   const rows = roster.map(({ studentId, displayName }) => {
     const percents = sessions.map(
-      ({ id }) => scoreByKey.get(`${id} ${studentId}`)?.scorePct ?? null,
+      ({ id }) => scoresBySession.get(id)?.scorePctByStudent[studentId] ?? null,
     );
     return [displayName, getMean(percents), ...percents];
   });
