@@ -14,6 +14,12 @@ const BARREL_IMPORTS = [
   },
 ];
 
+const MODAL_IMPORT = {
+  name: 'react-native',
+  importNames: ['Modal'],
+  message: 'Use Sheet or Overlay; on iOS a Modal can outlive its component.',
+};
+
 const TRANSPORT_IMPORTS = ['axios', 'socket.io-client'].map(name => ({
   name,
   message: 'Only src/services uses the HTTP client and the socket.',
@@ -46,7 +52,7 @@ function restrictImports({ paths = [], higherDirectories = [] }) {
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      { paths: [...BARREL_IMPORTS, ...paths], patterns },
+      { paths: [...BARREL_IMPORTS, MODAL_IMPORT, ...paths], patterns },
     ],
   };
 }

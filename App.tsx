@@ -3,7 +3,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { ToastHost } from './src/components/ToastHost';
 import { ServicesContext } from './src/hooks/contexts';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { BootstrapGate } from './src/providers/BootstrapGate';
@@ -21,7 +20,6 @@ export function App({ services }: { services: AppServices }) {
                 <ErrorBoundary>
                   <RootNavigator />
                 </ErrorBoundary>
-                <ToastHost />
               </BootstrapGate>
             </ThemeProvider>
           </KeyboardProvider>

@@ -12,7 +12,7 @@ export const UserContext = createContext<User | null>(null);
 export const UserStorageContext = createContext<UserStorage | null>(null);
 export const DraftStoreContext = createContext<DraftStore | null>(null);
 
-function useRequiredContext<Value>(
+export function useRequiredContext<Value>(
   context: Context<Value | null>,
   name: string,
 ) {

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren } from 'react';
-import { RootSheetSlot } from '../components/Sheet/SheetSlot';
+import { PortalHost } from '../components/Portal/PortalHost';
+import { SheetSlotProvider } from '../components/Sheet/SheetSlot';
+import { ToastHost } from '../components/ToastHost';
 import { useCurrentUser } from '../hooks/contexts';
 import { useCurrentUserSync } from '../hooks/queries/useAccount';
 import { useClassSync } from '../hooks/queries/useClasses';
@@ -14,7 +16,8 @@ import { AuthStack } from './AuthStack';
 import { StudentStack } from './StudentStack';
 import { TeacherStack } from './TeacherStack';
 
-function ThemedNavigationContainer({ children }: PropsWithChildren) {
+/** Sheets render here, so every provider that they use must be above it. */
+function NavigationRoot({ children }: PropsWithChildren) {
   const { colors, isDark } = useTheme();
   const theme = useMemo(
     () => ({
@@ -26,21 +29,28 @@ function ThemedNavigationContainer({ children }: PropsWithChildren) {
   );
   return (
     <NavigationContainer theme={theme}>
-      <RootSheetSlot>{children}</RootSheetSlot>
+      <PortalHost>
+        <SheetSlotProvider>{children}</SheetSlotProvider>
+        <ToastHost />
+      </PortalHost>
     </NavigationContainer>
   );
 }
 
-function SignedInStack() {
+function SignedInNavigator() {
   useCurrentUserSync();
   useClassSync();
   useLiveSessionSync();
   return useCurrentUser().role === 'teacher' ? (
     <DraftsProvider>
-      <TeacherStack />
+      <NavigationRoot>
+        <TeacherStack />
+      </NavigationRoot>
     </DraftsProvider>
   ) : (
-    <StudentStack />
+    <NavigationRoot>
+      <StudentStack />
+    </NavigationRoot>
   );
 }
 
@@ -49,17 +59,15 @@ export function RootNavigator() {
   if (!session) {
     return (
       <SignedOutProvider>
-        <ThemedNavigationContainer>
+        <NavigationRoot>
           <AuthStack />
-        </ThemedNavigationContainer>
+        </NavigationRoot>
       </SignedOutProvider>
     );
   }
   return (
     <SignedInProvider key={session.token} session={session}>
-      <ThemedNavigationContainer>
-        <SignedInStack />
-      </ThemedNavigationContainer>
+      <SignedInNavigator />
     </SignedInProvider>
   );
 }

@@ -15,14 +15,14 @@ import { createTextValidator } from '../../utils/validation';
 import { Button } from '../Button';
 import { DiscardPrompt } from '../DiscardPrompt';
 import { ErrorNotice, OfflineNotice } from '../Notice';
-import { Sheet } from '../Sheet';
+import { SheetPanel } from '../Sheet/SheetPanel';
+import { SheetPortal } from '../Sheet/SheetPortal';
 import { TextField } from '../TextField';
 
 /** Closes the sheet and runs `onLeft`, after asking about an unsaved note. */
 type LeaveSheet = (onLeft?: () => void) => void;
 
-interface FlagSheetProps {
-  isVisible: boolean;
+interface FlagPanelProps {
   onClose: () => void;
   classId: string;
   studentId: string;
@@ -38,15 +38,14 @@ const validateNote = createTextValidator({
   max: limits.flagNoteMaxLength,
 });
 
-export function FlagSheet({
-  isVisible,
+function FlagPanel({
   onClose,
   classId,
   studentId,
   studentName,
   flag,
   renderHeader,
-}: FlagSheetProps) {
+}: FlagPanelProps) {
   const { t } = useTranslation('flags');
   const { haptics } = useServices();
   const isOnline = useIsOnline();
@@ -60,9 +59,6 @@ export function FlagSheet({
   const noteError = validateNote(note);
 
   function closeSheet(onLeft?: () => void) {
-    setEditedNote(null);
-    setPendingExit(undefined);
-    mutation.reset();
     onClose();
     onLeft?.();
   }
@@ -106,8 +102,7 @@ export function FlagSheet({
     </>
   );
   return (
-    <Sheet
-      isVisible={isVisible}
+    <SheetPanel
       onClose={() => leaveSheet()}
       title={studentName}
       isTitleHidden={renderHeader !== undefined}
@@ -123,6 +118,17 @@ export function FlagSheet({
         characterLimit={limits.flagNoteMaxLength}
         error={noteError && getFieldErrorText(noteError)}
       />
-    </Sheet>
+    </SheetPanel>
+  );
+}
+
+export function FlagSheet({
+  isVisible,
+  ...panelProps
+}: FlagPanelProps & { isVisible: boolean }) {
+  return (
+    <SheetPortal isVisible={isVisible}>
+      <FlagPanel {...panelProps} />
+    </SheetPortal>
   );
 }

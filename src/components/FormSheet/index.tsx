@@ -2,79 +2,59 @@ import type { Config } from 'final-form';
 import { useState, type ReactNode } from 'react';
 import { Form, type FormRenderProps } from 'react-final-form';
 import { DiscardPrompt } from '../DiscardPrompt';
-import { Sheet, type SheetProps } from '../Sheet';
+import { SheetPanel, type SheetPanelProps } from '../Sheet/SheetPanel';
+import { SheetPortal } from '../Sheet/SheetPortal';
 import { SubmitButton } from '../SubmitButton';
 
-interface FormSheetProps<Values>
+interface FormPanelProps<Values>
   extends
-    Pick<SheetProps, 'isVisible' | 'onClose' | 'title'>,
+    Pick<SheetPanelProps, 'onClose' | 'title'>,
     Pick<Config<Values>, 'initialValues' | 'onSubmit'> {
   submitLabel: string;
   children: (props: FormRenderProps<Values>) => ReactNode;
 }
 
-/** How often the sheet has opened, and `initialValues` as they were the last time. */
-function useLastOpening<Values>(isVisible: boolean, initialValues: Values) {
-  const [opening, setOpening] = useState({
-    isVisible,
-    count: 0,
-    initialValues,
-  });
-  if (opening.isVisible !== isVisible) {
-    setOpening(
-      isVisible
-        ? { isVisible, count: opening.count + 1, initialValues }
-        : { ...opening, isVisible },
-    );
-  }
-  return opening;
-}
-
-// The prompt is part of this sheet, because react-final-form resets a field that remounts.
-function GuardedSheet({
-  isDirty,
+function FormPanel<Values>({
+  title,
   submitLabel,
+  initialValues,
+  onSubmit,
   onClose,
-  ...sheetProps
-}: SheetProps & { isDirty: boolean; submitLabel: string }) {
+  children,
+}: FormPanelProps<Values>) {
+  // Form resets its fields whenever `initialValues` changes, which a refetch would cause.
+  const [valuesAtOpening] = useState(initialValues);
   const [isPrompting, setIsPrompting] = useState(false);
+
+  // The prompt replaces only the footer, because react-final-form resets a field that remounts.
+  const footer = isPrompting ? (
+    <DiscardPrompt onDiscard={onClose} onCancel={() => setIsPrompting(false)} />
+  ) : (
+    <SubmitButton label={submitLabel} />
+  );
   return (
-    <Sheet
-      {...sheetProps}
-      onClose={isDirty ? () => setIsPrompting(true) : onClose}
-      footer={
-        isPrompting ? (
-          <DiscardPrompt
-            onDiscard={onClose}
-            onCancel={() => setIsPrompting(false)}
-          />
-        ) : (
-          <SubmitButton label={submitLabel} />
-        )
-      }
-    />
+    <Form<Values> initialValues={valuesAtOpening} onSubmit={onSubmit}>
+      {renderProps => (
+        <SheetPanel
+          title={title}
+          footer={footer}
+          onClose={renderProps.dirty ? () => setIsPrompting(true) : onClose}
+        >
+          {children(renderProps)}
+        </SheetPanel>
+      )}
+    </Form>
   );
 }
 
 /** A sheet with a form that starts fresh each time, and asks before it discards typed text. */
 export function FormSheet<Values>({
-  initialValues,
-  onSubmit,
-  children,
-  ...sheetProps
-}: FormSheetProps<Values>) {
-  const opening = useLastOpening(sheetProps.isVisible, initialValues);
+  isVisible,
+  ...panelProps
+}: FormPanelProps<Values> & { isVisible: boolean }) {
   return (
-    <Form<Values>
-      key={opening.count}
-      initialValues={opening.initialValues}
-      onSubmit={onSubmit}
-    >
-      {renderProps => (
-        <GuardedSheet {...sheetProps} isDirty={Boolean(renderProps.dirty)}>
-          {children(renderProps)}
-        </GuardedSheet>
-      )}
-    </Form>
+    <SheetPortal isVisible={isVisible}>
+      <FormPanel {...panelProps} />
+    </SheetPortal>
   );
 }

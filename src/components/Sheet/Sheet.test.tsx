@@ -1,74 +1,164 @@
+import { NavigationRouteContext, useRoute } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { ScrollView, Text, TextInput } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Modal,
+  Text,
+  TextInput,
+  View,
+} from 'react-native';
 import { Sheet } from '.';
 import '../../i18n';
-import { SheetScroll } from './SheetScroll';
-import { RootSheetSlot } from './SheetSlot';
+import { PortalHost } from '../Portal/PortalHost';
+import { SheetSlotProvider } from './SheetSlot';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** The distinct sets of mounted sheets, sampled once a frame for a second. */
-function recordMountedTitles() {
-  const samples = new Set();
-  for (let frame = 0; frame < 60; frame++) {
-    const titles = screen.queryAllByRole('heading');
-    samples.add(titles.map(title => title.props.children).join(' + '));
-    act(() => jest.advanceTimersByTime(16));
-  }
-  return [...samples];
+function Providers({ children }: PropsWithChildren) {
+  return (
+    <View>
+      <PortalHost>
+        <SheetSlotProvider>{children}</SheetSlotProvider>
+      </PortalHost>
+    </View>
+  );
 }
 
-it('unmounts a stacked sheet before the sheet below it', () => {
-  const createSheets = isVisible => (
-    <RootSheetSlot>
-      <Sheet title="Lower" isVisible={isVisible} onClose={() => {}}>
-        <Sheet title="Upper" isVisible onClose={() => {}} />
-      </Sheet>
-    </RootSheetSlot>
+function renderSheets(element) {
+  render(element, { wrapper: Providers });
+}
+
+function StackedSheets({
+  isLowerVisible = true,
+  isUpperVisible = true,
+  onLowerClose = () => {},
+  onUpperClose = () => {},
+}) {
+  return (
+    <Sheet title="Lower" isVisible={isLowerVisible} onClose={onLowerClose}>
+      <Sheet title="Upper" isVisible={isUpperVisible} onClose={onUpperClose} />
+    </Sheet>
   );
-  render(createSheets(true));
+}
 
-  screen.rerender(createSheets(false));
+function listTitles({ includeHiddenElements }) {
+  return screen
+    .queryAllByRole('heading', { includeHiddenElements })
+    .map(title => title.props.children);
+}
 
-  expect(recordMountedTitles()).toEqual(['Lower + Upper', 'Lower', '']);
+const listMountedTitles = () => listTitles({ includeHiddenElements: true });
+const listAccessibleTitles = () => listTitles({ includeHiddenElements: false });
+const finishAnimation = () => act(() => jest.advanceTimersByTime(1_000));
+
+describe('stacked sheets', () => {
+  it('present no native modal on iOS', () => {
+    renderSheets(<StackedSheets />);
+
+    expect(listMountedTitles()).toEqual(['Lower', 'Upper']);
+    expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+  });
+
+  it('are removed when their screen unmounts', () => {
+    renderSheets(<StackedSheets />);
+
+    screen.rerender(<Text>Sign in</Text>);
+
+    expect(listMountedTitles()).toEqual([]);
+  });
+
+  it('close with the lowest one', () => {
+    renderSheets(<StackedSheets />);
+
+    screen.rerender(<StackedSheets isLowerVisible={false} />);
+    finishAnimation();
+
+    expect(listMountedTitles()).toEqual([]);
+  });
+
+  it('expose only the top one to the screen reader', () => {
+    renderSheets(<StackedSheets />);
+
+    expect(listAccessibleTitles()).toEqual(['Upper']);
+  });
+
+  it('return the screen reader to the lower one when the upper one closes', () => {
+    renderSheets(<StackedSheets />);
+    AccessibilityInfo.sendAccessibilityEvent.mockClear();
+
+    screen.rerender(<StackedSheets isUpperVisible={false} />);
+    finishAnimation();
+
+    const [[focusedView]] = AccessibilityInfo.sendAccessibilityEvent.mock.calls;
+    expect(focusedView.props['aria-label']).toBe('Lower');
+  });
+
+  it("close only the top one on VoiceOver's escape gesture", () => {
+    const handlers = { onLowerClose: jest.fn(), onUpperClose: jest.fn() };
+    renderSheets(<StackedSheets {...handlers} />);
+
+    fireEvent(screen.getByText('Upper'), 'accessibilityEscape');
+
+    expect(handlers.onUpperClose).toHaveBeenCalled();
+    expect(handlers.onLowerClose).not.toHaveBeenCalled();
+  });
 });
 
-it('mounts a sheet only after its sibling is gone', () => {
-  const createSheets = openTitle => (
-    <RootSheetSlot>
-      {['First', 'Second'].map(title => (
-        <Sheet
-          key={title}
-          title={title}
-          isVisible={title === openTitle}
-          onClose={() => {}}
-        />
-      ))}
-    </RootSheetSlot>
-  );
-  render(createSheets('First'));
+it('opens only after its sibling has slid out', () => {
+  const createSheets = openTitle =>
+    ['First', 'Second'].map(title => (
+      <Sheet
+        key={title}
+        title={title}
+        isVisible={title === openTitle}
+        onClose={() => {}}
+      />
+    ));
+  renderSheets(createSheets('First'));
 
   screen.rerender(createSheets('Second'));
 
-  expect(recordMountedTitles()).toEqual(['First', '', 'Second']);
+  expect(listMountedTitles()).toEqual(['First']);
+  finishAnimation();
+  expect(listMountedTitles()).toEqual(['Second']);
 });
 
-it('scrolls to the focused field when the keyboard shortens the sheet', () => {
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
-    measureLayout: (_content, onSuccess) => onSuccess(0, 400, 358, 88),
-  });
-  render(
-    <SheetScroll contentStyle={null}>
-      <Text>Content</Text>
-    </SheetScroll>,
+it('mounts its content anew when it reopens while sliding out', () => {
+  const createSheet = isVisible => (
+    <Sheet title="Note" isVisible={isVisible} onClose={() => {}}>
+      <TextInput aria-label="Text" />
+    </Sheet>
   );
-  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  renderSheets(createSheet(true));
+  fireEvent.changeText(screen.getByLabelText('Text'), 'Discarded');
 
-  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
+  screen.rerender(createSheet(false));
+  screen.rerender(createSheet(true));
 
-  expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({
-    y: 220,
-    animated: false,
-  });
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('');
+});
+
+it("hides the screen's keyboard when it opens", () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  renderSheets(<Sheet title="Menu" isVisible onClose={() => {}} />);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it('gives its content the route of its screen', () => {
+  const RouteName = () => <Text>{useRoute().name}</Text>;
+
+  renderSheets(
+    <NavigationRouteContext value={{ key: 'goals', name: 'Goals' }}>
+      <Sheet title="Menu" isVisible onClose={() => {}}>
+        <RouteName />
+      </Sheet>
+    </NavigationRouteContext>,
+  );
+
+  expect(screen.getByText('Goals')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,12 +6,13 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing } from '../../theme';
+import { Overlay } from '../Overlay';
 import { Text } from '../Text';
 import { SheetScroll } from './SheetScroll';
+import { SheetSlotContext } from './SheetSlot';
 import { useSheetMotion } from './useSheetMotion';
 
-export interface SheetProps extends PropsWithChildren {
-  isVisible: boolean;
+export interface SheetPanelProps extends PropsWithChildren {
   /** Called for a tap outside, a drag down and Android's back button. */
   onClose: () => void;
   title: string;
@@ -23,69 +24,76 @@ export interface SheetProps extends PropsWithChildren {
   isFullHeight?: boolean;
 }
 
+/** Render it inside a SheetPortal. */
 export function SheetPanel({
-  isVisible,
   onClose,
   title,
   isTitleHidden = false,
   footer,
   isFullHeight = false,
   children,
-}: SheetProps) {
+}: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isEnabled: isVisible, ownerId: nestedSheetId } =
+    useContext(SheetSlotContext);
   const { dragGesture, scrimStyle, panelStyle } = useSheetMotion(
     isVisible,
     onClose,
   );
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[
-        styles.container,
-        { paddingTop: insets.top + spacing.sm },
-        !isVisible && styles.closing,
-      ]}
+    <Overlay
+      label={title}
+      isActive={isVisible && nestedSheetId === null}
+      onRequestClose={onClose}
     >
-      <Animated.View
-        style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('close')}
-          onPress={onClose}
-          style={styles.fill}
-        />
-      </Animated.View>
-      <Animated.View
-        onAccessibilityEscape={onClose}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[
-          styles.panel,
-          isFullHeight && styles.fill,
-          { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-          panelStyle,
+          styles.container,
+          { paddingTop: insets.top + spacing.sm },
+          !isVisible && styles.closing,
         ]}
       >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header}>
-            <View style={styles.handle} />
-            {!isTitleHidden && (
-              <Text variant="title" role="heading" numberOfLines={3}>
-                {title}
-              </Text>
-            )}
-          </View>
-        </GestureDetector>
-        {isFullHeight ? (
-          <View style={[styles.fill, styles.content]}>{children}</View>
-        ) : (
-          <SheetScroll contentStyle={styles.content}>{children}</SheetScroll>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
-    </KeyboardAvoidingView>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('close')}
+            onPress={onClose}
+            style={styles.fill}
+          />
+        </Animated.View>
+        <Animated.View
+          style={[
+            styles.panel,
+            isFullHeight && styles.fill,
+            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            panelStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              {!isTitleHidden && (
+                <Text variant="title" role="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+              )}
+            </View>
+          </GestureDetector>
+          {isFullHeight ? (
+            <View style={[styles.fill, styles.content]}>{children}</View>
+          ) : (
+            <SheetScroll contentStyle={styles.content}>{children}</SheetScroll>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 

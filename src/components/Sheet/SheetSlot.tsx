@@ -11,11 +11,7 @@ import {
 } from 'react';
 import { durationsMs } from '../../theme';
 
-/** iOS removes a modal a few frames after it unmounts. Until then this id owns its slot. */
-const DISMISSAL_ID = 'dismissal';
-const DISMISSAL_MS = 80;
-
-/** iOS presents one modal per view controller, so sibling sheets take turns in one slot. */
+/** Holds one sheet at a time. The screens share a slot, and each sheet has one for the sheets inside it. */
 interface Slot {
   /** False inside a sheet that is closing. */
   isEnabled: boolean;
@@ -29,27 +25,16 @@ export const SheetSlotContext = createContext<Slot>({
   setOwnerId: () => {},
 });
 
-function useSlotState(isEnabled: boolean): Slot {
+export function SheetSlotProvider({
+  isEnabled = true,
+  children,
+}: PropsWithChildren<{ isEnabled?: boolean }>) {
   const [ownerId, setOwnerId] = useState<string | null>(null);
-
-  useEffect(() => {
-    if (ownerId === DISMISSAL_ID) {
-      const timer = setTimeout(() => setOwnerId(null), DISMISSAL_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [ownerId]);
-
-  return useMemo(
+  const slot = useMemo(
     () => ({ isEnabled, ownerId, setOwnerId }),
     [isEnabled, ownerId],
   );
-}
-
-/** The slot of the sheets that open from screens. */
-export function RootSheetSlot({ children }: PropsWithChildren) {
-  return (
-    <SheetSlotContext value={useSlotState(true)}>{children}</SheetSlotContext>
-  );
+  return <SheetSlotContext value={slot}>{children}</SheetSlotContext>;
 }
 
 /** `isPresented` is true from the moment the slot is free until the closing animation has finished. */
@@ -58,10 +43,6 @@ export function useSheetSlot(isRequested: boolean) {
   const { isEnabled, ownerId, setOwnerId } = useContext(SheetSlotContext);
   const isVisible = isRequested && isEnabled;
   const isPresented = ownerId === id;
-  const nestedSlot = useSlotState(isVisible);
-  // On iOS, dismissing a modal that presents another removes only the upper one.
-  // The lower one would stay, empty, and block every touch.
-  const canDismiss = isPresented && !isVisible && nestedSlot.ownerId === null;
 
   useEffect(() => {
     if (isVisible && ownerId === null) {
@@ -70,20 +51,16 @@ export function useSheetSlot(isRequested: boolean) {
   }, [id, isVisible, ownerId, setOwnerId]);
 
   useEffect(() => {
-    if (canDismiss) {
-      const timer = setTimeout(
-        () => setOwnerId(DISMISSAL_ID),
-        durationsMs.fast,
-      );
+    if (isPresented && !isVisible) {
+      const timer = setTimeout(() => setOwnerId(null), durationsMs.fast);
       return () => clearTimeout(timer);
     }
-  }, [canDismiss, setOwnerId]);
+  }, [isPresented, isVisible, setOwnerId]);
 
   useEffect(
-    () => () =>
-      setOwnerId(currentId => (currentId === id ? DISMISSAL_ID : currentId)),
+    () => () => setOwnerId(currentId => (currentId === id ? null : currentId)),
     [id, setOwnerId],
   );
 
-  return { isVisible, isPresented, nestedSlot };
+  return { isVisible, isPresented };
 }

@@ -59,3 +59,18 @@ it('keeps the form after a failed save', async () => {
   await screen.findByText(/went wrong on our side/);
   expect(screen.getByLabelText('Mastery to reach')).toHaveDisplayValue('90');
 });
+
+it('leaves no stacked sheet over Sign in when the token is revoked', async () => {
+  const { server } = await renderGoal();
+  server.respond({
+    'DELETE /goals/{id}': createErrorResponse(401, 'invalidToken'),
+  });
+  await pressButton(/^6\.RP\.A\.2/);
+  await pressButton('Delete goal');
+  await screen.findByRole('heading', { name: 'Delete this goal?' });
+
+  await pressButton(/^Delete/);
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+});

@@ -23,7 +23,7 @@ interface ExportSheetProps {
   className: string;
 }
 
-/** Only the teacher closes it: on iOS, closing it while the share sheet is still leaving strands an empty modal. */
+/** Stays open after an export, so that the teacher can export the other file too. */
 export function ExportSheet({
   isVisible,
   onClose,

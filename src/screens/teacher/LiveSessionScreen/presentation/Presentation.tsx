@@ -1,10 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { IconButton } from '../../../../components/IconButton';
 import { Notice } from '../../../../components/Notice';
+import { Overlay } from '../../../../components/Overlay';
+import { Portal } from '../../../../components/Portal';
 import { Screen } from '../../../../components/Screen';
 import { useSheetSlot } from '../../../../components/Sheet/SheetSlot';
 import { Row } from '../../../../components/Stack';
@@ -42,7 +44,7 @@ interface PresentationProps {
 }
 
 /**
- * Safe to project: no names and no individual results. It is an opaque modal, which
+ * Safe to project: no names and no individual results. It is an opaque overlay, which
  * covers every toast, and it holds the sheet slot, so that no sheet can open over it.
  */
 export function Presentation({
@@ -82,42 +84,43 @@ export function Presentation({
     <ActionBar {...actionBarProps} primary={primary} secondary={secondary} />
   );
 
+  if (!isPresented) {
+    return null;
+  }
   return (
-    <Modal
-      visible={isPresented}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={t('presentation.open')}
-      onRequestClose={() => setIsConfirmingExit(true)}
-    >
-      <Screen footer={isConfirmingExit ? exitConfirmation : actionBar}>
-        <Row gap="sm" style={styles.header}>
-          <Text
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={styles.title}
-          >
-            {outline.session.title}
-          </Text>
-          <IconButton
-            icon={Eye}
-            label={t('presentation.exit')}
-            onPress={() => setIsConfirmingExit(true)}
-          />
-        </Row>
-        {view && <QuestionPager view={view} onSelect={onSelectQuestion} />}
-        <ScrollView focusable contentContainerStyle={styles.content}>
-          {notice}
-          {view?.run ? (
-            <PresentedQuestion key={view.run.id} view={view} />
-          ) : (
-            <WaitingSlide outline={outline} />
-          )}
-        </ScrollView>
-      </Screen>
-    </Modal>
+    <Portal>
+      <Overlay
+        label={t('presentation.open')}
+        onRequestClose={() => setIsConfirmingExit(true)}
+      >
+        <Screen footer={isConfirmingExit ? exitConfirmation : actionBar}>
+          <Row gap="sm" style={styles.header}>
+            <Text
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.title}
+            >
+              {outline.session.title}
+            </Text>
+            <IconButton
+              icon={Eye}
+              label={t('presentation.exit')}
+              onPress={() => setIsConfirmingExit(true)}
+            />
+          </Row>
+          {view && <QuestionPager view={view} onSelect={onSelectQuestion} />}
+          <ScrollView focusable contentContainerStyle={styles.content}>
+            {notice}
+            {view?.run ? (
+              <PresentedQuestion key={view.run.id} view={view} />
+            ) : (
+              <WaitingSlide outline={outline} />
+            )}
+          </ScrollView>
+        </Screen>
+      </Overlay>
+    </Portal>
   );
 }
 
