@@ -85,7 +85,10 @@ export function TextField({
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : undefined}
           autoCorrect={isPassword ? false : undefined}
-          {...(isWrapping && { multiline: true, blurOnSubmit: true })}
+          {...(isWrapping && {
+            multiline: true,
+            submitBehavior: 'blurAndSubmit',
+          })}
           onChangeText={text =>
             onChangeText?.(isWrapping ? replaceLineBreaks(text) : text)
           }

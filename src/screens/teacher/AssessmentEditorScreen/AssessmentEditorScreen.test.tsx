@@ -45,6 +45,15 @@ it('keeps a pasted title on one line', async () => {
   expect(screen.getByLabelText('Title').props.value).toBe('Unit rates Day 2');
 });
 
+it('makes the return key of the wrapping title submit', async () => {
+  await openEditor();
+
+  expect(screen.getByLabelText('Title')).toHaveProp(
+    'submitBehavior',
+    'blurAndSubmit',
+  );
+});
+
 describe('the question list', () => {
   it('moves a question down from its menu', async () => {
     await openEditor();
