@@ -1,4 +1,11 @@
-import { createTeacher, expect, test, type Account } from './harness';
+import {
+  createTeacher,
+  expect,
+  test,
+  type Account,
+  type OpenDevice,
+  type Translate,
+} from './harness';
 import { createEditorDriver, createTaggedAssessment } from './support/editor';
 
 async function listTitles(teacher: Account) {
@@ -105,3 +112,60 @@ for (const [choice, expectedTitles] of [
     await expect.poll(() => listTitles(teacher)).toEqual(expectedTitles);
   });
 }
+
+test.describe('editing an assessment that another device deleted', () => {
+  async function editDeletedAssessment(openDevice: OpenDevice, t: Translate) {
+    const teacher = await createTeacher();
+    const assessment = await createTaggedAssessment(teacher);
+    const { page } = await openDevice(teacher);
+    const editor = createEditorDriver(page, t);
+    await editor.openAssessment('Unit rates');
+    await teacher.api.delete(`/assessments/${assessment.id}`);
+    await editor.getField('editor:titleLabel').fill('From the phone');
+    return { teacher, page, editor };
+  }
+
+  test('saves the edit as a new assessment when the teacher keeps it', async ({
+    openDevice,
+    t,
+  }) => {
+    const { teacher, editor } = await editDeletedAssessment(openDevice, t);
+
+    await editor.pressButton('editor:deleted.keep');
+
+    await editor.waitForStatus('saved');
+    expect((await teacher.api.get('/assessments')).items).toMatchObject([
+      { title: 'From the phone', questionCount: 1 },
+    ]);
+  });
+
+  test('returns to an empty library when the teacher discards it', async ({
+    openDevice,
+    t,
+  }) => {
+    const { teacher, page, editor } = await editDeletedAssessment(
+      openDevice,
+      t,
+    );
+
+    await editor.pressButton('editor:deleted.discard');
+
+    await expect(page.getByText(t('assessments:empty.title'))).toBeVisible();
+    expect(await listTitles(teacher)).toEqual([]);
+  });
+
+  test('keeps the draft in the library until the teacher chooses', async ({
+    openDevice,
+    t,
+  }) => {
+    const { page, editor } = await editDeletedAssessment(openDevice, t);
+    await page.getByText(t('editor:deleted.keep')).waitFor();
+
+    await page.keyboard.press('Escape');
+    await editor.pressButton('back');
+
+    await expect(editor.getCard('From the phone')).toContainText(
+      'Deleted on another device',
+    );
+  });
+});

@@ -13,12 +13,14 @@ import { DEFAULT_VARIANT, type Variant, type VariantOptions } from './variants';
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to .* failed)/;
 
+/** Launches the app in its own browser context, signed in when given an account. */
+export type OpenDevice = (
+  account?: Account | null,
+  options?: LaunchOptions & Partial<Variant>,
+) => Promise<Device>;
+
 interface Fixtures {
-  /** Launches the app in its own browser context, signed in when given an account. */
-  openDevice(
-    account?: Account | null,
-    options?: LaunchOptions & Partial<Variant>,
-  ): Promise<Device>;
+  openDevice: OpenDevice;
   /** Translates `namespace:key` into the variant's language. */
   t: Translate;
 }

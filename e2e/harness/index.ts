@@ -8,6 +8,6 @@ export {
 export { queryDatabase } from './api';
 export { capture } from './capture';
 export type { Device } from './device';
-export { test } from './fixtures';
+export { test, type OpenDevice } from './fixtures';
 export { failRequests, holdRequests } from './requests';
 export type { Translate } from './translations';

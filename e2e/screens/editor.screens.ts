@@ -7,6 +7,7 @@ import {
 } from '../harness';
 import { buildQuestion, createAssessment } from '../support/assessments';
 import { createEditorDriver, findStandardId } from '../support/editor';
+import { closeSheet } from '../support/interactions';
 import { captureQueryStates } from '../support/queryStates';
 
 const QUESTIONS = [
@@ -111,6 +112,21 @@ test('editor that cannot save', async ({ openDevice, t }) => {
   await goOnline();
   await page.getByText(t('editor:conflict.keepLocal')).waitFor();
   await capture(page, 'editor-conflict');
+});
+
+test('editor of a deleted assessment', async ({ openDevice, t }) => {
+  const teacher = await createTeacher();
+  const assessment = await createUnitRates(teacher);
+  const { page } = await openDevice(teacher);
+  const editor = createEditorDriver(page, t);
+  await editor.openAssessment('Unit rates');
+  await teacher.api.delete(`/assessments/${assessment.id}`);
+  await editor.getField('editor:titleLabel').fill('Unit rates, day 2');
+  await page.getByText(t('editor:deleted.keep')).waitFor();
+  await capture(page, 'editor-deleted');
+
+  await closeSheet(page);
+  await capture(page, 'editor-deleted-postponed');
 });
 
 test('editor that cannot load', async ({ openDevice, t }) => {

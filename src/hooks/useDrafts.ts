@@ -17,9 +17,13 @@ export function useDraftState(): DraftState {
   );
 }
 
-export type SaveStatus = 'new' | 'saved' | 'saving' | 'draft' | 'conflict';
+export type SaveStatus =
+  'new' | 'saved' | 'saving' | 'draft' | 'conflict' | 'deleted';
 
 export function getSaveStatus(draft: Draft, isOnline: boolean): SaveStatus {
+  if (draft.isDeleted) {
+    return 'deleted';
+  }
   if (draft.conflict) {
     return 'conflict';
   }

@@ -1,15 +1,20 @@
-import { ApiError, type ApiClient, type Schemas } from '../../services/api';
+import {
+  ApiError,
+  hasErrorCode,
+  type ApiClient,
+  type Schemas,
+} from '../../services/api';
 import { toAssessmentRequest } from '../../utils/editor/requests';
 import { isAssessmentComplete } from '../../utils/editor/validation';
 import type { DraftTable } from './createDraftTable';
-import { hasUnsavedEdits, type Draft } from './draft';
+import { hasUnsavedEdits, isAwaitingChoice, type Draft } from './draft';
 import { sendSave } from './sendSave';
 
 const AUTOSAVE_DELAY_MS = 800;
 const RETRY_DELAY_MS = 10_000;
 
 function getNextSave(draft: Draft): Draft['pendingSave'] {
-  if (draft.conflict || !hasUnsavedEdits(draft)) {
+  if (isAwaitingChoice(draft) || !hasUnsavedEdits(draft)) {
     return null;
   }
   if (draft.pendingSave) {
@@ -84,6 +89,14 @@ export function createAutosaver(
       });
       onSaved(assessment);
     } catch (saveError) {
+      if (draft.baseUpdatedAt !== null && hasErrorCode(saveError, 'notFound')) {
+        recordOutcome(id, save, {
+          pendingSave: null,
+          saveError: undefined,
+          isDeleted: true,
+        });
+        return;
+      }
       const isRefusal = saveError instanceof ApiError && saveError.isRefusal;
       recordOutcome(id, save, {
         saveError,

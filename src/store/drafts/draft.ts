@@ -23,6 +23,8 @@ export interface Draft {
   loadCount: number;
   /** A newer version from another device. Nothing is saved until the teacher chooses. */
   conflict?: Schemas['Assessment'];
+  /** Another device deleted the assessment. Nothing is saved until the teacher chooses. */
+  isDeleted?: boolean;
   saveError?: unknown;
 }
 
@@ -47,6 +49,10 @@ export function createSavedDraft(
     baseUpdatedAt: assessment.updatedAt,
     loadCount: replaced ? replaced.loadCount + 1 : 0,
   };
+}
+
+export function isAwaitingChoice(draft: Draft): boolean {
+  return draft.conflict !== undefined || draft.isDeleted === true;
 }
 
 export function hasUnsavedEdits(draft: Draft): boolean {

@@ -116,17 +116,48 @@ describe('autosave', () => {
 
     expect(listPutBodies()).toMatchObject([{ title: 'A' }, { title: 'A' }]);
   });
+});
 
-  it('creates the assessment again when another device deleted it', async () => {
-    const { api, store } = await startStore();
-    api.put.mockRejectedValueOnce(notFound);
+describe('an assessment that another device deleted', () => {
+  async function editDeletedAssessment() {
+    const context = await startStore();
+    context.api.put.mockRejectedValue(notFound);
+    context.store.editDraft(id, { title: 'A' });
+    await runTimers();
+    return context;
+  }
 
-    store.editDraft(id, { title: 'A' });
+  it('is not created again by further edits', async () => {
+    const { api, store } = await editDeletedAssessment();
+
+    store.editDraft(id, { title: 'AB' });
+    await runTimers();
+
+    expect(api.post).not.toHaveBeenCalled();
+  });
+
+  it('is created with the latest edit once the teacher keeps it', async () => {
+    const { api, store } = await editDeletedAssessment();
+    store.editDraft(id, { title: 'AB' });
+
+    store.keepDeletedDraft(id);
     await runTimers();
 
     expect(api.post.mock.calls).toMatchObject([
-      ['/assessments', { body: { id, title: 'A' } }],
+      ['/assessments', { body: { id, title: 'AB' } }],
     ]);
+  });
+
+  it('still awaits the choice after a restart', async () => {
+    const first = await editDeletedAssessment();
+    first.store.stop();
+
+    const second = await startStore(first.storage);
+
+    expect(second.store.getDraft(id)).toMatchObject({
+      isDeleted: true,
+      values: { title: 'A' },
+    });
   });
 });
 

@@ -14,7 +14,7 @@ import { createDraftTable } from './createDraftTable';
 import { createDraft, createSavedDraft, hasUnsavedEdits } from './draft';
 
 export type { DraftState } from './createDraftTable';
-export { hasUnsavedEdits, type Draft } from './draft';
+export { hasUnsavedEdits, isAwaitingChoice, type Draft } from './draft';
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
@@ -137,6 +137,12 @@ export function createDraftStore({
         });
         autosaver.saveDraft(id);
       }
+    },
+
+    /** Saves the draft as a new assessment. It keeps its id, so the open editor continues. */
+    keepDeletedDraft(id: string) {
+      table.updateDraft(id, { baseUpdatedAt: null, isDeleted: false });
+      autosaver.saveDraft(id);
     },
 
     /** Waits for a save in flight, which would otherwise create the assessment again. */

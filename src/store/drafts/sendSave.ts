@@ -5,25 +5,17 @@ import type { Draft } from './draft';
 
 type Request = Schemas['AssessmentRequest'];
 
-async function writeAssessment(
+function writeAssessment(
   api: ApiClient,
   { id, baseUpdatedAt }: Draft,
   request: Request,
 ) {
-  if (baseUpdatedAt !== null) {
-    try {
-      return await api.put('/assessments/{id}', {
+  return baseUpdatedAt === null
+    ? api.post('/assessments', { body: { ...request, id } })
+    : api.put('/assessments/{id}', {
         path: { id },
         body: { ...request, updatedAt: baseUpdatedAt },
       });
-    } catch (error) {
-      // An assessment that another device deleted is created again, so that these edits survive.
-      if (!hasErrorCode(error, 'notFound')) {
-        throw error;
-      }
-    }
-  }
-  return api.post('/assessments', { body: { ...request, id } });
 }
 
 /** Resolves with the server's version, which is `request` unless `isConflict`. */

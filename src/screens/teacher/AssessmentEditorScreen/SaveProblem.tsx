@@ -5,10 +5,11 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { i18next } from '../../../i18n';
 import { getErrorText, getFieldErrorText } from '../../../i18n/errorText';
-import { ApiError, type Schemas } from '../../../services/api';
+import { ApiError } from '../../../services/api';
 import { useIsOnline } from '../../../store/connectionStore';
-import type { Draft } from '../../../store/drafts';
+import { isAwaitingChoice, type Draft } from '../../../store/drafts';
 import { ConflictSheet } from './ConflictSheet';
+import { DeletedSheet } from './DeletedSheet';
 
 /** Names the question of a refused field, whose path is like `questions.2.prompt`. */
 function getSaveErrorText(error: unknown): string {
@@ -23,14 +24,14 @@ function getSaveErrorText(error: unknown): string {
     : text;
 }
 
-/** Says why a complete assessment is not saved, and offers the choice that a conflict needs. */
+/** Says why a complete assessment is not saved, and offers the choice that a conflict or a deletion needs. */
 export function SaveProblem({ draft }: { draft: Draft }) {
   const { t } = useTranslation('editor');
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const [postponedConflict, setPostponedConflict] =
-    useState<Schemas['Assessment']>();
-  const { conflict, saveError } = draft;
+  const [isPostponed, setIsPostponed] = useState(false);
+  const { conflict, isDeleted = false, saveError } = draft;
+  const canAsk = isFocused && !isPostponed;
   return (
     <>
       {Boolean(saveError) && isOnline && (
@@ -38,18 +39,21 @@ export function SaveProblem({ draft }: { draft: Draft }) {
           message={t('saveFailed', { reason: getSaveErrorText(saveError) })}
         />
       )}
-      {conflict && (
+      {isAwaitingChoice(draft) && (
         <Button
-          label={t('conflict.choose')}
-          onPress={() => setPostponedConflict(undefined)}
+          label={t(isDeleted ? 'deleted.choose' : 'conflict.choose')}
+          onPress={() => setIsPostponed(false)}
         />
       )}
       <ConflictSheet
         draft={draft}
-        isVisible={
-          isFocused && conflict !== undefined && conflict !== postponedConflict
-        }
-        onClose={() => setPostponedConflict(conflict)}
+        isVisible={canAsk && conflict !== undefined}
+        onClose={() => setIsPostponed(true)}
+      />
+      <DeletedSheet
+        draft={draft}
+        isVisible={canAsk && isDeleted}
+        onClose={() => setIsPostponed(true)}
       />
     </>
   );

@@ -8,7 +8,11 @@ import { StartSessionSheet } from '../../../components/StartSessionSheet';
 import { useDraftStore } from '../../../hooks/contexts';
 import { useRefreshRoots } from '../../../hooks/queries/queryRoots';
 import { useIsOnline } from '../../../store/connectionStore';
-import { hasUnsavedEdits, type Draft } from '../../../store/drafts';
+import {
+  hasUnsavedEdits,
+  isAwaitingChoice,
+  type Draft,
+} from '../../../store/drafts';
 import { showToast } from '../../../store/toastStore';
 import {
   findIncompleteQuestion,
@@ -21,10 +25,7 @@ interface StartButtonProps {
 }
 
 /** Offers to start only once the server has exactly what is on screen. */
-export function StartButton({
-  draft: { id, values, conflict },
-  onInvalidTitle,
-}: StartButtonProps) {
+export function StartButton({ draft, onInvalidTitle }: StartButtonProps) {
   const { t } = useTranslation(['common', 'errors']);
   const navigation = useNavigation();
   const draftStore = useDraftStore();
@@ -32,6 +33,7 @@ export function StartButton({
   const isOnline = useIsOnline();
   const [isSaving, setIsSaving] = useState(false);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { id, values } = draft;
 
   async function saveAndOpenSheet() {
     Keyboard.dismiss();
@@ -69,7 +71,7 @@ export function StartButton({
         icon={Play}
         label={t('startSession')}
         isLoading={isSaving}
-        isDisabled={!isOnline || conflict !== undefined}
+        isDisabled={!isOnline || isAwaitingChoice(draft)}
         onPress={handlePress}
       />
       <StartSessionSheet

@@ -21,7 +21,11 @@ export function LibraryCard({ item, isLive, onOpenMenu }: LibraryCardProps) {
 
   function getStatus(): { label: string; tone: BadgeTone } | undefined {
     const saveStatus = item.draft && getSaveStatus(item.draft, isOnline);
-    if (saveStatus === 'draft' || saveStatus === 'conflict') {
+    if (
+      saveStatus === 'draft' ||
+      saveStatus === 'conflict' ||
+      saveStatus === 'deleted'
+    ) {
       return { label: t(`editor:status.${saveStatus}`), tone: 'warning' };
     }
     return isLive ? { label: t('common:liveNow'), tone: 'accent' } : undefined;
