@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { NativeDatePicker } from './NativeDatePicker';
 
 const date = new Date(2027, 2, 15);
@@ -27,6 +28,14 @@ it('confirms the shown date', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Listo' }));
 
   expect(onConfirm).toHaveBeenCalledWith(date);
+});
+
+it('opens in landscape', () => {
+  renderPicker();
+
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain(
+    'landscape',
+  );
 });
 
 it('cancels', () => {
