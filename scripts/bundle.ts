@@ -6,8 +6,13 @@ import { runScript } from './support/runScript';
 
 const MAX_BYTECODE_BYTES = 8_000_000;
 
+/** React Native's own dependency, so that the bytecode matches its Hermes version. */
+const HERMES_PACKAGE_PATH = require.resolve('hermes-compiler/package.json', {
+  paths: [path.dirname(require.resolve('react-native/package.json'))],
+});
+
 const HERMES_COMPILER_PATH = path.join(
-  path.dirname(require.resolve('hermes-compiler/package.json')),
+  path.dirname(HERMES_PACKAGE_PATH),
   'hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
