@@ -78,3 +78,13 @@ export function selectParticipation({ students, questionRuns }: Snapshot) {
     answeredCount: openRuns.length > 0 ? new Set(answeredIds).size : null,
   };
 }
+
+/** The students who have yet to answer at least one open question. */
+export function countWaitingStudents({ questionRuns }: Snapshot): number {
+  const waitingIds = questionRuns
+    .filter(run => run.state === 'open')
+    .flatMap(run => run.tiles)
+    .filter(tile => tile.state === 'waiting')
+    .map(tile => tile.studentId);
+  return new Set(waitingIds).size;
+}

@@ -56,6 +56,50 @@ it('warns before repeating a question whose feedback was shown', async () => {
   expect(server.getRequests('POST /question-runs/{id}/repeat')).toEqual([]);
 });
 
+it('counts each unfinished student once before ending', async () => {
+  await renderLiveSession({
+    questions: questions.slice(0, 2),
+    questionRuns: [
+      sharedMistakeRun,
+      buildTeacherRun({
+        id: 'run-2',
+        questionId: 'question-2',
+        tiles: [buildTile('ava', 'correct', '25')],
+      }),
+    ],
+  });
+
+  await pressButton('End session');
+
+  expect(
+    await screen.findByText('2 students haven’t finished.'),
+  ).toBeOnTheScreen();
+});
+
+it('counts the unlaunched questions before ending', async () => {
+  await renderLiveSession({
+    questions,
+    questionRuns: [buildTeacherRun({ state: 'closed' })],
+  });
+
+  await pressButton('End session');
+
+  expect(
+    await screen.findByText('2 questions haven’t been asked, and won’t count.'),
+  ).toBeOnTheScreen();
+});
+
+it('shows no warning before ending when every question is closed', async () => {
+  await renderLiveSession({
+    questionRuns: [buildTeacherRun({ state: 'closed' })],
+  });
+
+  await pressButton('End session');
+
+  await screen.findByText('End this session?');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 it('flags everyone with the most common mistake in one tap', async () => {
   const { server } = await renderLiveSession({
     questionRuns: [sharedMistakeRun],

@@ -12,7 +12,10 @@ export interface SessionActions {
   secondary?: SessionAction;
 }
 
-function getUnlaunchedQuestions({ questions, questionRuns }: SessionOutline) {
+export function getUnlaunchedQuestions({
+  questions,
+  questionRuns,
+}: SessionOutline) {
   const launchedIds = new Set(questionRuns.map(run => run.questionId));
   return questions.filter(question => !launchedIds.has(question.id));
 }

@@ -96,6 +96,7 @@ export function useSessionActions(
       onAction: runAction,
     },
     confirmationProps: {
+      sessionId: session.id,
       confirmation,
       isLoading: endSession.isPending,
       error: endSession.error,

@@ -4,10 +4,12 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import type { Confirmation } from '../useSessionActions';
+import { UnfinishedWorkNotice } from './UnfinishedWorkNotice';
 
 const ICONS = { end: CircleStop, closeAll: Lock, repeat: Repeat };
 
 interface ConfirmationSheetProps {
+  sessionId: string;
   confirmation: Confirmation | undefined;
   isLoading: boolean;
   error: unknown;
@@ -16,6 +18,7 @@ interface ConfirmationSheetProps {
 }
 
 export function ConfirmationSheet({
+  sessionId,
   confirmation,
   ...sheetProps
 }: ConfirmationSheetProps) {
@@ -29,6 +32,8 @@ export function ConfirmationSheet({
       title={t(`confirm.${type}.title`)}
       message={t(`confirm.${type}.message`)}
       confirmLabel={t(`confirm.${type}.confirm`)}
-    />
+    >
+      {type !== 'repeat' && <UnfinishedWorkNotice sessionId={sessionId} />}
+    </ConfirmSheet>
   );
 }
