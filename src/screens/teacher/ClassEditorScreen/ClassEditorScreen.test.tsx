@@ -5,6 +5,10 @@ import {
   buildRosterStudent,
 } from '../../../../dev/testing/classFixtures';
 import { pressButton } from '../../../../dev/testing/interactions';
+import {
+  buildSessionHeader,
+  buildTeacherSnapshot,
+} from '../../../../dev/testing/teacherSnapshotFixtures';
 
 async function renderClassEditor(responses = {}) {
   const app = await renderApp({
@@ -36,6 +40,21 @@ it('keeps the screen awake while the code is on the board', async () => {
 
   await screen.findByText('1 student has joined');
   expect(device.state.isKeepAwakeActive).toBe(true);
+});
+
+it('opens the live session instead of starting another', async () => {
+  await renderClassEditor({
+    'GET /sessions/live': {
+      items: [
+        { ...buildSessionHeader(), questionCount: 1, participation: null },
+      ],
+    },
+    'GET /sessions/{id}/teacher-snapshot': buildTeacherSnapshot(),
+  });
+
+  await pressButton('Open session');
+
+  expect(await screen.findByText('What is 50% of 50?')).toBeOnTheScreen();
 });
 
 it('keeps the code when a student is removed without the option', async () => {
