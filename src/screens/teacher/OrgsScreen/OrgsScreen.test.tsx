@@ -39,6 +39,16 @@ it('explains an unknown invite code', async () => {
   expect(await screen.findByText(/network with that code/)).toBeOnTheScreen();
 });
 
+it('leads from an org to the shared library', async () => {
+  await renderOrgDetail(buildOrg());
+
+  await pressButton('See what’s shared');
+
+  expect(
+    await screen.findByRole('tab', { name: 'Shared', selected: true }),
+  ).toBeOnTheScreen();
+});
+
 it.each([true, false])(
   'offers removal only if isAdmin is true (%s)',
   async isAdmin => {
