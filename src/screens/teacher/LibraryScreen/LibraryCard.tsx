@@ -28,7 +28,12 @@ export function LibraryCard({ item, isLive, onOpenMenu }: LibraryCardProps) {
     ) {
       return { label: t(`editor:status.${saveStatus}`), tone: 'warning' };
     }
-    return isLive ? { label: t('common:liveNow'), tone: 'accent' } : undefined;
+    if (isLive) {
+      return { label: t('common:liveNow'), tone: 'accent' };
+    }
+    return item.shareScope === 'private'
+      ? undefined
+      : { label: t(`sharedWith.${item.shareScope}`), tone: 'neutral' };
   }
 
   return (

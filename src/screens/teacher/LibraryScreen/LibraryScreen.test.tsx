@@ -31,6 +31,14 @@ it('requests the chosen format', async () => {
   );
 });
 
+it('marks an assessment that other teachers can see', async () => {
+  await openLibrary({
+    'GET /assessments': buildPage(buildAssessment({ shareScope: 'public' })),
+  });
+
+  expect(await screen.findByText('Shared with everyone')).toBeOnTheScreen();
+});
+
 it('duplicates an assessment under a new title', async () => {
   const { server } = await openLibrary({
     'POST /assessments/{id}/copy': buildAssessment(),

@@ -7,7 +7,7 @@ type Summary = Schemas['AssessmentSummary'];
 
 export interface LibraryItem extends Pick<
   Summary,
-  'id' | 'title' | 'format' | 'kind' | 'questionCount'
+  'id' | 'title' | 'format' | 'kind' | 'questionCount' | 'shareScope'
 > {
   standards: Tag[];
   /** Present while this device has unsaved edits. */
@@ -15,12 +15,13 @@ export interface LibraryItem extends Pick<
 }
 
 function toLibraryItem(draft: Draft, untitledLabel: string): LibraryItem {
-  const { title, format, kind, questions } = draft.values;
+  const { title, format, kind, shareScope, questions } = draft.values;
   return {
     id: draft.id,
     title: title?.trim() || untitledLabel,
     format,
     kind,
+    shareScope,
     questionCount: questions.length,
     standards: listTags(draft.values),
     draft,
