@@ -8,35 +8,36 @@ const LAUNCH_MODES = ['sequential', 'concurrent'] as const;
 
 interface OptionFieldsProps {
   options: SessionOptions;
-  hasAssessment: boolean;
+  /** 0 for an ad hoc question. */
+  questionCount: number;
   onChange: (change: Partial<SessionOptions>) => void;
 }
 
 export function OptionFields({
   options,
-  hasAssessment,
+  questionCount,
   onChange,
 }: OptionFieldsProps) {
   const { t } = useTranslation('live');
   return (
     <Column gap="xs">
-      {hasAssessment && (
-        <>
-          <SegmentedControl
-            role="radio"
-            options={LAUNCH_MODES.map(value => ({
-              value,
-              label: t(`start.launchModes.${value}`),
-            }))}
-            value={options.launchMode}
-            onChange={launchMode => onChange({ launchMode })}
-          />
-          <SwitchRow
-            title={t(`start.launchNow.${options.launchMode}`)}
-            value={options.launchesImmediately}
-            onChange={launchesImmediately => onChange({ launchesImmediately })}
-          />
-        </>
+      {questionCount > 1 && (
+        <SegmentedControl
+          role="radio"
+          options={LAUNCH_MODES.map(value => ({
+            value,
+            label: t(`start.launchModes.${value}`),
+          }))}
+          value={options.launchMode}
+          onChange={launchMode => onChange({ launchMode })}
+        />
+      )}
+      {questionCount > 0 && (
+        <SwitchRow
+          title={t(`start.launchNow.${options.launchMode}`)}
+          value={options.launchesImmediately}
+          onChange={launchesImmediately => onChange({ launchesImmediately })}
+        />
       )}
       <SwitchRow
         title={t('start.feedback')}

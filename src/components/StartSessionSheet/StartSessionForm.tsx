@@ -137,7 +137,7 @@ export function StartSessionForm({
         )}
         <OptionFields
           options={options}
-          hasAssessment={source !== null}
+          questionCount={source?.questionCount ?? 0}
           onChange={change => setChosenOptions({ ...chosenOptions, ...change })}
         />
       </Sheet>

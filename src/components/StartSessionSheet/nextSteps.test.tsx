@@ -54,6 +54,15 @@ it('does not warn about an assessment that was opened without edits', async () =
   expect(screen.queryByText(DRAFT_NOTICE)).toBeNull();
 });
 
+it('offers no launch mode for a single question', async () => {
+  await renderTeacher();
+
+  await openSheetFromHome();
+
+  await screen.findByRole('radio', { name: /1 question$/, checked: true });
+  expect(screen.queryByRole('radio', { name: 'All at once' })).toBeNull();
+});
+
 it('opens a new assessment for a teacher who has none', async () => {
   await renderTeacher({ 'GET /assessments': buildPage() });
   await openSheetFromHome();
