@@ -31,6 +31,8 @@ export function ScoringActions({ sessionId, question }: ScoringActionsProps) {
   const pendingUpdate: Schemas['SessionQuestionUpdate'] = isPending
     ? variables
     : {};
+  // An ad hoc question has no `correct` when the teacher accepted an answer instead.
+  const currentCorrect = correct ?? question.correctAnswers[0] ?? null;
   const formatCorrect = (answer: string | null) =>
     answer === null
       ? t('regrade.notSet')
@@ -42,7 +44,7 @@ export function ScoringActions({ sessionId, question }: ScoringActionsProps) {
         <ListRow
           icon={KeyRound}
           title={t(correct === null ? 'regrade.setKey' : 'regrade.changeKey')}
-          subtitle={formatCorrect(correct)}
+          subtitle={formatCorrect(currentCorrect)}
           onPress={() => setIsEditingAnswer(true)}
         />
         {correct !== originalCorrect && (

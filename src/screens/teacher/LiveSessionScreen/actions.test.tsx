@@ -230,6 +230,24 @@ it('asks a ready-made confidence poll', async () => {
   });
 });
 
+it('shows an accepted answer as the correct answer of an ad hoc question', async () => {
+  const question = buildSessionQuestion({
+    isAdHoc: true,
+    correct: null,
+    originalCorrect: null,
+    correctAnswers: ['25'],
+  });
+  await renderLiveSession({ questions: [question] });
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Answers' }));
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Set the correct answer, B · 25',
+    }),
+  ).toBeOnTheScreen();
+});
+
 it('presents no prompt of a question that is not launched', async () => {
   await renderLiveSession({ questionRuns: [] });
 
