@@ -196,7 +196,7 @@ it("shows the student's mastery of the question's standard", async () => {
   await pressButton(/^Ava Patel, Wrong/);
 
   expect(
-    await screen.findByText('0 of 1 correct today · 48% on 6.RP.A.2'),
+    await screen.findByText('0 of 1 correct so far · 48% on 6.RP.A.2'),
   ).toBeOnTheScreen();
 });
 

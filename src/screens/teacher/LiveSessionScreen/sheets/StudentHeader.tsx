@@ -26,7 +26,7 @@ interface StudentHeaderProps {
   onPress: () => void;
 }
 
-/** "0 of 2 correct today", or undefined before the first scored answer. */
+/** "0 of 2 correct so far", or undefined before the first scored answer. */
 function useScoreText(sessionId: string, studentId: string) {
   const { t } = useTranslation('live');
   return useSnapshotSelector(sessionId, snapshot => {
