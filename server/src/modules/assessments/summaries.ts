@@ -11,12 +11,26 @@ import type { AssessmentFilters } from './requestSchemas.ts';
 
 const PAGE_SIZE = 30;
 
-/** Whether `query` matches the title or a tag. */
-async function matchesAssessment(db: Database, query: string) {
+/** Whether `query` matches the title or a tag, for the assessments that satisfy `condition`. */
+async function matchesAssessment(
+  db: Database,
+  query: string,
+  condition: SQL | undefined,
+) {
+  // Without this restriction, every teacher's custom targets would be searched.
+  const usedStandardIds = db
+    .selectDistinct({ id: sql`unnest(${assessments.standardIds})` })
+    .from(assessments)
+    .where(condition);
   const matchingStandards = await db
     .select({ id: standards.id })
     .from(standards)
-    .where(matchesStandard(query));
+    .where(
+      and(
+        sql`${standards.id} = any(array(${usedStandardIds}))`,
+        matchesStandard(query),
+      ),
+    );
   const standardIds = matchingStandards.map(standard => standard.id);
   return or(
     matchesWords(assessments.searchText, query),
@@ -39,13 +53,16 @@ export async function listAssessmentSummaries(
   condition: SQL | undefined,
   { query, format, kind, cursor }: AssessmentFilters,
 ) {
+  const isSelected = and(
+    condition,
+    format && eq(assessments.format, format),
+    kind && eq(assessments.kind, kind),
+  );
   const rows = await selectAssessments(db)
     .where(
       and(
-        condition,
-        query ? await matchesAssessment(db, query) : undefined,
-        format && eq(assessments.format, format),
-        kind && eq(assessments.kind, kind),
+        isSelected,
+        query ? await matchesAssessment(db, query, isSelected) : undefined,
         isAfterCursor(cursor, assessments.updatedAt, assessments.id),
       ),
     )
