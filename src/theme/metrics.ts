@@ -8,6 +8,8 @@ export const sizes = {
   tabBar: 68,
   /** Keeps lines readable on a tablet. */
   maxContentWidth: 680,
+  /** Keeps a short form's fields together on a tablet. */
+  maxFormWidth: 440,
   /** From this window width, a screen may use two columns. */
   wideLayoutWidth: 700,
 };

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/contexts';
-import { createStyles, radius, spacing, useTheme } from '../../theme';
+import { useLayout } from '../../hooks/useLayout';
+import { createStyles, radius, sizes, spacing, useTheme } from '../../theme';
 import type { AnswerOption } from '../../utils/answers';
 import { Column } from '../Stack';
 import { Text } from '../Text';
@@ -23,9 +24,14 @@ export function ChoiceList({
   const { t } = useTranslation('answer');
   const { haptics } = useServices();
   const { colors } = useTheme();
+  const { isShort } = useLayout();
   const styles = useStyles();
   return (
-    <Column gap="md" role="radiogroup" aria-label={t('input.label')}>
+    <Column
+      gap={isShort ? 'sm' : 'md'}
+      role="radiogroup"
+      aria-label={t('input.label')}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         // The choices of a question asked aloud are bare letters.
@@ -45,6 +51,7 @@ export function ChoiceList({
             }}
             style={[
               styles.choice,
+              isShort && styles.shortChoice,
               isLetterOnly && styles.centered,
               isSelected && styles.selected,
               isDisabled && styles.disabled,
@@ -84,6 +91,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  shortChoice: { minHeight: sizes.control, paddingVertical: 6 },
   centered: { justifyContent: 'center' },
   selected: {
     borderColor: colors.primary,

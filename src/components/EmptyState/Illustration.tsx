@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { createStyles, radius, useTheme } from '../../theme';
 
 interface IllustrationProps {
@@ -13,9 +14,10 @@ export function Illustration({
   badgeIcon: BadgeIcon,
 }: IllustrationProps) {
   const { colors } = useTheme();
+  const { isShort } = useLayout();
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.canvas}>
+    <View aria-hidden style={[styles.canvas, isShort && styles.small]}>
       <View style={[styles.slip, styles.backSlip]} />
       <View style={[styles.slip, styles.frontSlip]}>
         <Icon size={48} strokeWidth={1.6} color={colors.text} />
@@ -29,6 +31,8 @@ export function Illustration({
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   canvas: { width: 180, height: 132 },
+  // A transform does not affect layout, so the margin releases the freed height.
+  small: { transform: [{ scale: 0.7 }], marginVertical: -20 },
   slip: { position: 'absolute', width: 122, height: 102, borderRadius: 22 },
   backSlip: {
     top: 18,

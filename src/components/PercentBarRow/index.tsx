@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1, fontSize: 14, lineHeight: 21 },
+  title: { flex: 1, minWidth: 0, fontSize: 14, lineHeight: 21 },
   prefix: { fontSize: 14, lineHeight: 21 },
   caption: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing, useTheme } from '../../theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
@@ -7,6 +8,7 @@ import { Text } from '../Text';
 export function ResetCodeCard({ resetCode }: { resetCode: string }) {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   return (
     <Card variant="accent" style={styles.card}>
       <Text variant="label" align="center" color={colors.onAccent}>
@@ -14,7 +16,7 @@ export function ResetCodeCard({ resetCode }: { resetCode: string }) {
       </Text>
       <Text
         selectable
-        variant="title"
+        variant={isCompact ? 'heading' : 'title'}
         align="center"
         color={colors.onAccent}
         style={styles.code}

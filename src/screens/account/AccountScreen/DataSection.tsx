@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { PasswordConfirmationForm } from '../../../components/PasswordConfirmationForm';
 import { Sheet } from '../../../components/Sheet';
@@ -19,7 +20,7 @@ import { useTheme } from '../../../theme';
 import { SettingsSection } from '../SettingsSection';
 
 export function DataSection() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { role } = useCurrentUser();
@@ -64,6 +65,12 @@ export function DataSection() {
           variant="danger"
           label={t('deletion.confirm')}
           onConfirm={deleteAccount.mutateAsync}
+        />
+        <Button
+          variant="secondary"
+          label={t('common:cancel')}
+          isDisabled={deleteAccount.isPending}
+          onPress={() => setIsDeleting(false)}
         />
       </Sheet>
     </>

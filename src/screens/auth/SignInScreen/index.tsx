@@ -8,6 +8,7 @@ import {
   EmailField,
   PasswordField,
 } from '../../../components/CredentialFields';
+import { FormColumn } from '../../../components/FormColumn';
 import { Logo } from '../../../components/Logo';
 import { Notice, OfflineNotice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
@@ -26,7 +27,7 @@ import { submitForm } from '../../../utils/validation';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation(['auth', 'common']);
-  const { isShort, isWide } = useLayout();
+  const { isDense, isWide } = useLayout();
   const signIn = useSignIn();
   const signOutReason = useAuthStore(state => state.signOutReason);
   const passwordInput = useRef<TextInput>(null);
@@ -36,54 +37,60 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         onSubmit={values => submitForm(signIn.mutateAsync(values))}
       >
         {({ form, values }) => (
-          <ScreenScroll gap="lg">
-            <Column
-              gap="sm"
-              align="center"
-              style={[!isShort && styles.brand, isWide && styles.centered]}
-            >
-              <Logo size={isShort ? 56 : undefined} />
-              <Text variant="display" role="heading" style={styles.name}>
-                {t('common:appName')}
-              </Text>
-              <Text isSecondary align="center">
-                {t('tagline')}
-              </Text>
-            </Column>
-            <OfflineNotice />
-            {signOutReason && <Notice icon={LogOut} message={t('signedOut')} />}
-            <EmailField
-              onSubmitEditing={() => passwordInput.current?.focus()}
-            />
-            <PasswordField
-              ref={passwordInput}
-              name="password"
-              label={t('password')}
-              onSubmitEditing={form.submit}
-            />
-            <SubmitButton label={t('signIn')} />
-            <Button
-              variant="plain"
-              size="small"
-              label={t('forgotPassword')}
-              onPress={() =>
-                navigation.navigate('ResetPassword', { email: values.email })
-              }
-            />
-            <Row gap="xs" justify="center" isWrapping style={styles.footer}>
-              <Text isSecondary>{t('newHere')}</Text>
-              <Touchable
-                label={t('createAccount')}
-                onPress={() =>
-                  navigation.navigate('CreateAccount', { email: values.email })
-                }
-                style={styles.link}
+          <ScreenScroll>
+            <FormColumn>
+              <Column
+                gap="sm"
+                align="center"
+                style={[!isDense && styles.brand, isWide && styles.centered]}
               >
-                <Text variant="bodyStrong" style={styles.linkText}>
-                  {t('createAccount')}
+                <Logo size={isDense ? 56 : undefined} />
+                <Text variant="display" role="heading" style={styles.name}>
+                  {t('common:appName')}
                 </Text>
-              </Touchable>
-            </Row>
+                <Text isSecondary align="center">
+                  {t('tagline')}
+                </Text>
+              </Column>
+              <OfflineNotice />
+              {signOutReason && (
+                <Notice icon={LogOut} message={t('signedOut')} />
+              )}
+              <EmailField
+                onSubmitEditing={() => passwordInput.current?.focus()}
+              />
+              <PasswordField
+                ref={passwordInput}
+                name="password"
+                label={t('password')}
+                onSubmitEditing={form.submit}
+              />
+              <SubmitButton label={t('signIn')} />
+              <Button
+                variant="plain"
+                size="small"
+                label={t('forgotPassword')}
+                onPress={() =>
+                  navigation.navigate('ResetPassword', { email: values.email })
+                }
+              />
+              <Row gap="xs" justify="center" isWrapping style={styles.footer}>
+                <Text isSecondary>{t('newHere')}</Text>
+                <Touchable
+                  label={t('createAccount')}
+                  onPress={() =>
+                    navigation.navigate('CreateAccount', {
+                      email: values.email,
+                    })
+                  }
+                  style={styles.link}
+                >
+                  <Text variant="bodyStrong" style={styles.linkText}>
+                    {t('createAccount')}
+                  </Text>
+                </Touchable>
+              </Row>
+            </FormColumn>
           </ScreenScroll>
         )}
       </Form>

@@ -4,7 +4,7 @@ import { Card } from '../../../components/Card';
 import { AnswerLines } from '../../../components/QuestionReview/AnswerLines';
 import { Explanation } from '../../../components/QuestionReview/Explanation';
 import { OutcomeIcon } from '../../../components/QuestionReview/OutcomeIcon';
-import { Column } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../hooks/contexts';
 import { useLayout } from '../../../hooks/useLayout';
@@ -26,10 +26,11 @@ export function QuestionResult({
   unsentAnswer,
 }: QuestionResultProps) {
   const { haptics } = useServices();
-  const { isDense } = useLayout();
+  const { isDense, isShort } = useLayout();
   const title = useResultTitle(question);
   const outcome = getOutcome(question);
   const explanation = question.feedback?.explanation;
+  const Headline = isShort ? Row : Column;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
@@ -42,16 +43,17 @@ export function QuestionResult({
   return (
     <>
       <Card style={!isDense && styles.card}>
-        <Column align="center">
+        <Headline gap="md" align="center" justify="center">
           <OutcomeIcon outcome={outcome} size={isDense ? 56 : 96} />
-        </Column>
-        <Text
-          variant={isDense ? 'title' : 'display'}
-          role="heading"
-          align="center"
-        >
-          {title}
-        </Text>
+          <Text
+            variant={isDense ? 'title' : 'display'}
+            role="heading"
+            align="center"
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        </Headline>
         <AnswerLines
           question={question}
           unsentAnswer={unsentAnswer}
@@ -67,4 +69,7 @@ export function QuestionResult({
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xl } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xl },
+  title: { flexShrink: 1 },
+});

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { LargeHeader } from '../../../components/LargeHeader';
 import { Notice } from '../../../components/Notice';
@@ -10,6 +11,7 @@ import { ResetPermissionSheet } from '../../../components/ResetPermissionSheet';
 import { Screen } from '../../../components/Screen';
 import { ScreenScroll } from '../../../components/ScreenScroll';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { Column } from '../../../components/Stack';
 import { StudentLiveBanner } from '../../../components/StudentLiveBanner';
 import { useCurrentUser, useServices } from '../../../hooks/contexts';
 import {
@@ -18,6 +20,7 @@ import {
 } from '../../../hooks/queries/useClasses';
 import { useLiveSessions } from '../../../hooks/queries/useLiveSessions';
 import { formatDate } from '../../../i18n/format';
+import { sizes } from '../../../theme';
 import { splitName } from '../../../utils/names';
 import { ClassCard } from './ClassCard';
 import { JoinClassForm } from './JoinClassForm';
@@ -49,32 +52,39 @@ export function StudentHomeScreen() {
   const [firstName] = splitName(useCurrentUser().displayName);
   const classes = useStudentClasses();
   const liveSessions = useLiveSessions();
-  const [teacher, setTeacher] = useState<{ id: string; name: string } | null>(
-    null,
-  );
+  const [joinedTeacher, setJoinedTeacher] = useState<{
+    id: string;
+    name: string;
+  } | null>(null);
   useLiveSessionToast();
 
   function handleJoined({ teacherId, teacherName }: StudentClass) {
     haptics.trigger('success');
     if (teacherId && teacherName) {
-      setTeacher({ id: teacherId, name: teacherName });
+      setJoinedTeacher({ id: teacherId, name: teacherName });
     }
   }
 
   function renderClasses(items: StudentClass[]) {
     const activeClasses = items.filter(item => !item.archived);
+    const isEmpty = activeClasses.length === 0;
     return (
       <>
         {liveSessions.isError && <Notice message={t('liveSessionsFailed')} />}
-        {activeClasses.length === 0 && (
-          <EmptyState
-            icon={Backpack}
-            title={t('empty.title')}
-            message={t('empty.message')}
-          />
-        )}
-        <ClassSection title={t('classes')} classes={activeClasses} />
-        <JoinClassForm onJoined={handleJoined} />
+        {/* One position for the form: remounting it during a join would drop onJoined. */}
+        <Column gap="md" style={isEmpty && styles.empty}>
+          {isEmpty && (
+            <View>
+              <EmptyState
+                icon={Backpack}
+                title={t('empty.title')}
+                message={t('empty.message')}
+              />
+            </View>
+          )}
+          <ClassSection title={t('classes')} classes={activeClasses} />
+          <JoinClassForm onJoined={handleJoined} />
+        </Column>
         <ClassSection
           title={t('pastClasses')}
           classes={items.filter(item => item.archived)}
@@ -106,9 +116,19 @@ export function StudentHomeScreen() {
         <QueryState query={classes}>{renderClasses}</QueryState>
       </ScreenScroll>
       <ResetPermissionSheet
-        teacher={teacher}
-        onClose={() => setTeacher(null)}
+        teacher={joinedTeacher}
+        onClose={() => setJoinedTeacher(null)}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxFormWidth,
+  },
+});
