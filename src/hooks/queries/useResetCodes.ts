@@ -52,6 +52,12 @@ export function useSetResetPermission() {
   });
 }
 
+/** Returns a function that refetches the saved code's status, the permissions and the resets. */
+export function useRefreshPasswordRecovery() {
+  const queryClient = useQueryClient();
+  return () => refreshQueries(queryClient, { queryKey: [queryRoots.account] });
+}
+
 export function usePasswordResets() {
   const api = useApi();
   return useQuery({

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { renderApp } from '../../../dev/testing';
 import { pressButton, pressTab } from '../../../dev/testing/interactions';
 import { createUserStorage } from '../../services/userStorage';
@@ -33,7 +34,7 @@ it('warns about a draft before signing out', async () => {
   expect(await screen.findByText(/Signing out discards it/)).toBeOnTheScreen();
 });
 
-it('leaves no token or draft on the device after signing out', async () => {
+it('leaves no draft on the device after signing out', async () => {
   const { device } = await renderWithDraft();
 
   await signOut();
@@ -41,7 +42,27 @@ it('leaves no token or draft on the device after signing out', async () => {
   await waitFor(async () =>
     expect(await device.services.storage.getAllKeys()).toEqual([]),
   );
-  expect(await device.services.secureStorage.read()).toBeNull();
+});
+
+it('removes the token from the keychain after signing out', async () => {
+  const { device } = await renderAccountTab({ role: 'student' });
+
+  await signOut();
+
+  await waitFor(async () =>
+    expect(await device.services.secureStorage.read()).toBeNull(),
+  );
+});
+
+it('signs out when the stored drafts cannot be read', async () => {
+  const { device } = await renderAccountTab({ role: 'student' });
+  jest
+    .spyOn(device.services.storage, 'getAllKeys')
+    .mockRejectedValueOnce(new Error('getAllKeys failed'));
+
+  await signOut();
+
+  expect(screen.queryByRole('tab', { name: 'Account' })).toBeNull();
 });
 
 it('signs out while offline', async () => {
@@ -112,6 +133,28 @@ describe('Password recovery', () => {
 
     expect(
       await screen.findByText('With a code from Ms. Alvarez'),
+    ).toBeOnTheScreen();
+  });
+
+  it('reloads the permissions on pull to refresh', async () => {
+    const { server } = await renderAccountTab({ role: 'student', responses });
+    await pressButton('Password recovery');
+    await screen.findByRole('switch', { name: 'Ms. Alvarez', checked: true });
+    server.respond({
+      'GET /me/reset-permissions': {
+        items: [{ ...permission, isAllowed: false }],
+      },
+    });
+
+    await act(() =>
+      screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh(),
+    );
+
+    expect(
+      await screen.findByRole('switch', {
+        name: 'Ms. Alvarez',
+        checked: false,
+      }),
     ).toBeOnTheScreen();
   });
 

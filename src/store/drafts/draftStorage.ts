@@ -9,6 +9,10 @@ export async function readDrafts(storage: UserStorage): Promise<Draft[]> {
   return drafts.filter(draft => draft !== null);
 }
 
+export async function hasStoredDrafts(storage: UserStorage): Promise<boolean> {
+  return (await storage.listKeys(KEY_PREFIX)).length > 0;
+}
+
 /** Stores a draft with unsaved edits, and removes any other. */
 export function writeDraft(
   storage: UserStorage,

@@ -16,9 +16,9 @@ interface SignOutSheetProps {
 
 export function SignOutSheet({ scope, isVisible, onClose }: SignOutSheetProps) {
   const { t } = useTranslation('account');
-  const mutation = { device: useSignOut(), everywhere: useSignOutEverywhere() }[
-    scope
-  ];
+  const signOut = useSignOut();
+  const signOutEverywhere = useSignOutEverywhere();
+  const mutation = scope === 'device' ? signOut : signOutEverywhere;
   const hasDrafts = useHasDrafts(isVisible);
   return (
     <ConfirmSheet

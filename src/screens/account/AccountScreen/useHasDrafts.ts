@@ -1,14 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { useUserStorage } from '../../../hooks/contexts';
+import { hasStoredDrafts } from '../../../store/drafts/draftStorage';
 
 /** Whether signing out would discard an assessment draft. Read again whenever `isEnabled` turns true. */
 export function useHasDrafts(isEnabled: boolean): boolean | undefined {
   const userStorage = useUserStorage();
-  return useQuery({
+  const { data, isError } = useQuery({
     queryKey: ['userStorage', 'hasDrafts', isEnabled],
-    queryFn: async () => (await userStorage.listKeys('draft:')).length > 0,
+    queryFn: () => hasStoredDrafts(userStorage),
     enabled: isEnabled,
     networkMode: 'always',
+    retry: false,
     gcTime: 0,
-  }).data;
+  });
+  // Unreadable storage must not prevent signing out of a shared device.
+  return isError ? false : data;
 }

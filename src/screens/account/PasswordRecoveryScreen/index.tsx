@@ -8,7 +8,10 @@ import { SavedResetCodeSheet } from '../../../components/SavedResetCodeSheet';
 import { Screen } from '../../../components/Screen';
 import { ScreenScroll } from '../../../components/ScreenScroll';
 import { useCurrentUser } from '../../../hooks/contexts';
-import { usePasswordResets } from '../../../hooks/queries/useResetCodes';
+import {
+  usePasswordResets,
+  useRefreshPasswordRecovery,
+} from '../../../hooks/queries/useResetCodes';
 import { SettingsSection } from '../SettingsSection';
 import { PasswordResetHistory } from './PasswordResetHistory';
 import { ResetPermissions } from './ResetPermissions';
@@ -17,11 +20,12 @@ export function PasswordRecoveryScreen() {
   const { t } = useTranslation('account');
   const { role, hasSavedResetCode } = useCurrentUser();
   const resets = usePasswordResets();
+  const refreshPasswordRecovery = useRefreshPasswordRecovery();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <Screen>
       <NavigationHeader title={t('recovery.title')} />
-      <ScreenScroll gap="xl" onRefresh={resets.refetch}>
+      <ScreenScroll gap="xl" onRefresh={refreshPasswordRecovery}>
         <QueryState query={resets}>
           {items => (
             <>
