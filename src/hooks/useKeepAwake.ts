@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useServices } from './contexts';
 
 // The device has one flag, and two mounted screens can hold it at once.
-let holderCount = 0;
+let referenceCount = 0;
 
 export function useKeepAwake(isActive = true) {
   const { keepAwake } = useServices();
@@ -10,11 +10,11 @@ export function useKeepAwake(isActive = true) {
     if (!isActive) {
       return;
     }
-    holderCount += 1;
+    referenceCount += 1;
     keepAwake.activate();
     return () => {
-      holderCount -= 1;
-      if (holderCount === 0) {
+      referenceCount -= 1;
+      if (referenceCount === 0) {
         keepAwake.deactivate();
       }
     };

@@ -8,6 +8,7 @@ import {
 } from '../../utils/studentSnapshot';
 import { useApi } from '../contexts';
 import { useServerEvent } from '../useServerEvent';
+import { useSessionEvent } from '../useSessionEvent';
 import { queryRoots } from './queryRoots';
 
 const RETRY_INTERVAL_MS = 3_000;
@@ -49,18 +50,12 @@ export function useStudentSnapshot(sessionId: string) {
         : false,
   });
 
-  function handleSessionEvent(event: { sessionId: string }) {
-    if (event.sessionId === sessionId) {
-      cache.refresh();
-    }
-  }
-
-  useServerEvent('questionOpened', handleSessionEvent);
-  useServerEvent('questionClosed', handleSessionEvent);
-  useServerEvent('responseSaved', handleSessionEvent);
-  useServerEvent('sessionUpdated', handleSessionEvent);
-  useServerEvent('sessionEnded', handleSessionEvent);
-  useServerEvent('sessionDeleted', handleSessionEvent);
+  useSessionEvent(sessionId, 'questionOpened', cache.refresh);
+  useSessionEvent(sessionId, 'questionClosed', cache.refresh);
+  useSessionEvent(sessionId, 'responseSaved', cache.refresh);
+  useSessionEvent(sessionId, 'sessionUpdated', cache.refresh);
+  useSessionEvent(sessionId, 'sessionEnded', cache.refresh);
+  useSessionEvent(sessionId, 'sessionDeleted', cache.refresh);
   useServerEvent('enrollmentChanged', cache.refresh);
 
   return query;

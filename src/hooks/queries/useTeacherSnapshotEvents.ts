@@ -8,6 +8,7 @@ import {
   hasMissingResponses,
 } from '../../utils/liveSession/snapshotUpdates';
 import { useServerEvent } from '../useServerEvent';
+import { useSessionEvent } from '../useSessionEvent';
 import { useSessionRoom } from '../useSessionRoom';
 import { getTeacherSnapshotKey, useSnapshotCache } from './useTeacherSnapshot';
 
@@ -15,24 +16,6 @@ import { getTeacherSnapshotKey, useSnapshotCache } from './useTeacherSnapshot';
 const LOST_EVENT_TIMEOUT_MS = 1_000;
 
 type ResponseEvent = ServerEvents['responseReceived'];
-
-type SessionEventName = {
-  [Name in keyof ServerEvents]: ServerEvents[Name] extends { sessionId: string }
-    ? Name
-    : never;
-}[keyof ServerEvents];
-
-function useSessionEvent<Name extends SessionEventName>(
-  sessionId: string,
-  name: Name,
-  listener: (event: ServerEvents[Name]) => void,
-) {
-  useServerEvent(name, event => {
-    if (event.sessionId === sessionId) {
-      listener(event);
-    }
-  });
-}
 
 /** Returns a function that refetches the snapshot if an event's count stays above the tiles. */
 function useLostEventCheck(sessionId: string) {

@@ -1,9 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createErrorResponse, renderApp } from '../../../dev/testing';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../../../dev/testing/interactions';
 
 async function fillCredentials(password) {
   await userEvent.paste(await screen.findByLabelText('Email'), 'a@example.com');

@@ -41,7 +41,6 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
 }
 
 export function toApiError(error: unknown): ApiError {
-  // A proxy in front of the server can answer without an error body.
   if (!isAxiosError<ErrorBody | null>(error)) {
     return new ApiError({ code: 'networkFailure', message: String(error) });
   }
@@ -51,6 +50,7 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError({ code, message });
   }
   const { status, data } = response;
+  // A proxy in front of the server can answer without an error body.
   if (status >= 500 || !data?.code) {
     return new ApiError({ code: 'serverFailure', message, status });
   }

@@ -18,19 +18,6 @@ export function insertQuestion(
   return [...others.slice(0, index), question, ...others.slice(index)];
 }
 
-/** Replaces the question with the same id, or appends a new one. */
-export function upsertQuestion(
-  questions: QuestionValues[],
-  question: QuestionValues,
-): QuestionValues[] {
-  const index = questions.findIndex(({ id }) => id === question.id);
-  return insertQuestion(
-    questions,
-    question,
-    index < 0 ? questions.length : index,
-  );
-}
-
 export function copyQuestion(question: QuestionValues): QuestionValues {
   return { ...question, id: generateId() };
 }

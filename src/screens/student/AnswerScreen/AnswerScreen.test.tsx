@@ -75,26 +75,48 @@ it('gives a haptic tap on Submit', async () => {
   expect(device.state.hapticTypes).toContain('impact');
 });
 
-it('keeps the choice and does not resend it after a server failure', async () => {
-  const { server } = await renderAnswerScreen([buildOpenQuestion(1)]);
-  server.respond({ [SUBMIT]: createErrorResponse(500, 'internalError') });
+describe('after a server failure', () => {
+  async function submitWithFailure() {
+    const app = await renderAnswerScreen([buildOpenQuestion(1)]);
+    app.server.respond({ [SUBMIT]: createErrorResponse(500, 'internalError') });
+    await submitChoice();
+    await screen.findByText(/not sure that got through/);
+    return app;
+  }
 
-  await submitChoice();
+  it('keeps the choice', async () => {
+    await submitWithFailure();
 
-  await screen.findByText(/not sure that got through/);
-  expect(screen.getByRole('radio', { name: 'B, 25' })).toBeChecked();
-  expect(server.getRequests(SUBMIT)).toHaveLength(1);
+    expect(screen.getByRole('radio', { name: 'B, 25' })).toBeChecked();
+  });
+
+  it('does not resend the answer', async () => {
+    const { server } = await submitWithFailure();
+
+    expect(server.getRequests(SUBMIT)).toHaveLength(1);
+  });
 });
 
-it('refuses text over the length limit without cutting it', async () => {
-  await renderAnswerScreen([buildOpenQuestion(1, { type: 'text' })]);
+describe('text over the length limit', () => {
   const answer = 'a'.repeat(501);
 
-  await userEvent.paste(screen.getByLabelText('Your answer'), answer);
+  async function pasteAnswer() {
+    await renderAnswerScreen([buildOpenQuestion(1, { type: 'text' })]);
+    await userEvent.paste(screen.getByLabelText('Your answer'), answer);
+  }
 
-  expect(screen.getByText('Use 500 characters or fewer')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(answer);
-  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  it('is refused with the limit', async () => {
+    await pasteAnswer();
+
+    expect(screen.getByText('Use 500 characters or fewer')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  });
+
+  it('is not truncated', async () => {
+    await pasteAnswer();
+
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(answer);
+  });
 });
 
 it('returns to the stored answer when a change is cancelled', async () => {
@@ -109,17 +131,45 @@ it('returns to the stored answer when a change is cancelled', async () => {
   expect(screen.getByText('You answered 25')).toBeOnTheScreen();
 });
 
-it('keeps the previous result above the next question until it is dismissed', async () => {
-  const feedback = buildFeedback({ explanation: 'Half of 50 is 25.' });
-  await renderAnswerScreen([
-    buildClosedQuestion(1, { response: buildResponse(), feedback }),
-    buildOpenQuestion(2),
-  ]);
-  expect(screen.getByText('Half of 50 is 25.')).toBeOnTheScreen();
+describe('the previous result', () => {
+  function renderWithPreviousResult(overrides = {}) {
+    const feedback = buildFeedback({ explanation: 'Half of 50 is 25.' });
+    return renderAnswerScreen([
+      buildClosedQuestion(1, { response: buildResponse(), feedback }),
+      buildOpenQuestion(2, overrides),
+    ]);
+  }
 
-  await pressButton('Hide this result');
+  it('is shown with the next question', async () => {
+    await renderWithPreviousResult();
 
-  expect(screen.queryByText('Correct!')).toBeNull();
+    expect(screen.getByText('Half of 50 is 25.')).toBeOnTheScreen();
+  });
+
+  it('can be dismissed', async () => {
+    await renderWithPreviousResult();
+
+    await pressButton('Hide this result');
+
+    expect(screen.queryByText('Correct!')).toBeNull();
+  });
+
+  it('hides the keypad while it is expanded', async () => {
+    await renderWithPreviousResult({ type: 'numeric' });
+
+    await pressButton('See why');
+
+    expect(screen.queryByRole('button', { name: 'Minus' })).toBeNull();
+  });
+
+  it('restores the keypad when it is dismissed while expanded', async () => {
+    await renderWithPreviousResult({ type: 'numeric' });
+    await pressButton('See why');
+
+    await pressButton('Hide this result');
+
+    expect(screen.getByRole('button', { name: 'Minus' })).toBeOnTheScreen();
+  });
 });
 
 it('shows no result for a closed question without feedback', async () => {
@@ -128,8 +178,13 @@ it('shows no result for a closed question without feedback', async () => {
   ]);
 
   expect(screen.getByText('Question closed')).toBeOnTheScreen();
-  expect(screen.getByText('Waiting for your teacher')).toBeOnTheScreen();
   expect(screen.queryByText('Correct!')).toBeNull();
+});
+
+it('waits for the teacher when no question is open', async () => {
+  await renderAnswerScreen([buildClosedQuestion(1)]);
+
+  expect(screen.getByText('Waiting for your teacher')).toBeOnTheScreen();
 });
 
 it('counts the questions left when all are open', async () => {
@@ -167,9 +222,14 @@ it('keeps refetching after the refetch for an event fails', async () => {
   expect(await screen.findByText('Question closed')).toBeOnTheScreen();
 });
 
-it('keeps the screen awake until the session ends', async () => {
-  const { server, device } = await renderAnswerScreen([buildOpenQuestion(1)]);
+it('keeps the screen awake during the session', async () => {
+  const { device } = await renderAnswerScreen([buildOpenQuestion(1)]);
+
   expect(device.state.isKeepAwakeActive).toBe(true);
+});
+
+it('releases keep-awake when the session ends', async () => {
+  const { server, device } = await renderAnswerScreen([buildOpenQuestion(1)]);
   server.respond({ [SNAPSHOT]: buildStudentSnapshot([], { state: 'ended' }) });
 
   server.emit('sessionEnded', sessionEvent);

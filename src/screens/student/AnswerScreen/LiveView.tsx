@@ -7,18 +7,22 @@ import { AnswerFrame } from './AnswerFrame';
 import { hasResultToShow } from './questionSelection';
 import { QuestionView } from './QuestionView';
 import { StatusLine } from './StatusLine';
-import type { SavedWork } from './useSavedWork';
+import type { AnswerState } from './useAnswerState';
 import { useSelection } from './useSelection';
 
 interface LiveViewProps {
   snapshot: StudentSnapshot;
-  work: SavedWork;
-  onChangeWork: (work: SavedWork) => void;
+  answerState: AnswerState;
+  onChangeAnswerState: (answerState: AnswerState) => void;
 }
 
-export function LiveView({ snapshot, work, onChangeWork }: LiveViewProps) {
+export function LiveView({
+  snapshot,
+  answerState,
+  onChangeAnswerState,
+}: LiveViewProps) {
   const { t } = useTranslation('answer');
-  const { drafts, dismissedRunId } = work;
+  const { drafts, dismissedRunId } = answerState;
   const { current, previous, inputGuard, selectQuestion } = useSelection(
     snapshot.questions,
     drafts,
@@ -51,10 +55,13 @@ export function LiveView({ snapshot, work, onChangeWork }: LiveViewProps) {
       inputGuard={inputGuard}
       previousQuestion={isPreviousVisible ? previous : undefined}
       onDismissResult={({ questionRun }) =>
-        onChangeWork({ ...work, dismissedRunId: questionRun.id })
+        onChangeAnswerState({ ...answerState, dismissedRunId: questionRun.id })
       }
       onChangeDraft={draft =>
-        onChangeWork({ ...work, drafts: { ...drafts, [current.id]: draft } })
+        onChangeAnswerState({
+          ...answerState,
+          drafts: { ...drafts, [current.id]: draft },
+        })
       }
       onSelect={selectQuestion}
     />

@@ -1,6 +1,4 @@
-import { limits, type FieldError } from '../../../services/api';
 import type { StudentQuestion } from '../../../utils/studentSnapshot';
-import { createTextValidator } from '../../../utils/validation';
 
 /** What the student has entered, by question id, so that it also survives a repeat of the question. */
 export type Drafts = Partial<Record<string, string>>;
@@ -27,14 +25,4 @@ export function removeStoredDrafts(
     : Object.fromEntries(
         Object.entries(drafts).filter(([id]) => !storedIds.includes(id)),
       );
-}
-
-/** Checks only the length: the server alone decides what is a number. */
-export function validateAnswer(
-  { type }: StudentQuestion,
-  answer: string,
-): FieldError | undefined {
-  const max =
-    type === 'numeric' ? limits.numericAnswerMaxLength : limits.answerMaxLength;
-  return createTextValidator({ min: 0, max })(answer);
 }

@@ -13,13 +13,13 @@ import { EndedView } from './EndedView';
 import { LiveView } from './LiveView';
 import { LoadingView } from './LoadingView';
 import { UnavailableView } from './UnavailableView';
-import { useSavedWork } from './useSavedWork';
+import { useAnswerState } from './useAnswerState';
 
 export function AnswerScreen({ route }: ScreenProps<'Answer'>) {
   const { sessionId } = route.params;
   const query = useStudentSnapshot(sessionId);
   const snapshot = getVisibleData(query);
-  const { work, setWork } = useSavedWork(sessionId, snapshot);
+  const { answerState, setAnswerState } = useAnswerState(sessionId, snapshot);
   const refreshRoots = useRefreshRoots();
 
   useSessionRoom(sessionId, getStudentSnapshotKey(sessionId));
@@ -33,17 +33,23 @@ export function AnswerScreen({ route }: ScreenProps<'Answer'>) {
   if (hasErrorCode(query.error, 'notFound')) {
     return <UnavailableView reason="deleted" />;
   }
-  if (!snapshot || !work) {
+  if (!snapshot || !answerState) {
     return <LoadingView sessionId={sessionId} query={query} />;
   }
   if (snapshot.session.state === 'ended') {
     return (
       <EndedView
         snapshot={snapshot}
-        drafts={work.drafts}
+        drafts={answerState.drafts}
         onRefresh={query.refetch}
       />
     );
   }
-  return <LiveView snapshot={snapshot} work={work} onChangeWork={setWork} />;
+  return (
+    <LiveView
+      snapshot={snapshot}
+      answerState={answerState}
+      onChangeAnswerState={setAnswerState}
+    />
+  );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useServices } from '../../../hooks/contexts';
 import { useSubmitResponse } from '../../../hooks/queries/useStudentSnapshot';
-import { ApiError } from '../../../services/api';
+import { ApiError, limits, type FieldError } from '../../../services/api';
 import { useIsOnline } from '../../../store/connectionStore';
 import { isOpen, type StudentQuestion } from '../../../utils/studentSnapshot';
-import { validateAnswer } from './drafts';
+import { createTextValidator } from '../../../utils/validation';
 
 export type AnswerForm = ReturnType<typeof useAnswerForm>;
 
@@ -13,6 +13,16 @@ interface AnswerFormOptions {
   draft: string | undefined;
   onChangeDraft: (draft: string | undefined) => void;
   isDisabled: boolean;
+}
+
+/** Checks only the length: the server alone decides what is a number. */
+function validateAnswer(
+  { type }: StudentQuestion,
+  answer: string,
+): FieldError | undefined {
+  const max =
+    type === 'numeric' ? limits.numericAnswerMaxLength : limits.answerMaxLength;
+  return createTextValidator({ min: 0, max })(answer);
 }
 
 /** The answer being entered for one question, and its submission. */

@@ -4,7 +4,7 @@ import { useDraftStore } from '../../../hooks/contexts';
 import { useDraftState } from '../../../hooks/useDrafts';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { Draft } from '../../../store/drafts';
-import { upsertQuestion } from '../../../utils/editor/questionList';
+import { upsertById } from '../../../utils/lists';
 import { listQuestionErrors } from '../../../utils/editor/validation';
 import {
   createQuestionValues,
@@ -38,7 +38,7 @@ function QuestionForm({
   function handleChange(values: QuestionValues) {
     if (question || hasTypedText(values)) {
       draftStore.editQuestions(draft.id, current =>
-        upsertQuestion(current, values),
+        upsertById(current, values),
       );
     }
   }
