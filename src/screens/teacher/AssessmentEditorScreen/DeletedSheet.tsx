@@ -37,7 +37,7 @@ export function DeletedSheet({
         onPress={() => draftStore.keepDeletedDraft(id)}
       />
       <Button
-        variant="secondary"
+        variant="danger"
         label={t('deleted.discard')}
         onPress={discardDraft}
       />
