@@ -1,9 +1,4 @@
 @font-face {
-  font-family: 'Metropolis-Regular';
-  src: url('../../src/assets/fonts/Metropolis-Regular.otf');
-}
-
-@font-face {
   font-family: 'Metropolis-Medium';
   src: url('../../src/assets/fonts/Metropolis-Medium.otf');
 }

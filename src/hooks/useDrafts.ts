@@ -17,8 +17,7 @@ export function useDraftState(): DraftState {
   );
 }
 
-export type SaveStatus =
-  'new' | 'saved' | 'saving' | 'draft' | 'conflict' | 'deleted';
+type SaveStatus = 'new' | 'saved' | 'saving' | 'draft' | 'conflict' | 'deleted';
 
 export function getSaveStatus(draft: Draft, isOnline: boolean): SaveStatus {
   if (draft.isDeleted) {

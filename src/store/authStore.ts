@@ -7,7 +7,7 @@ export interface AuthSession {
 }
 
 /** Why the user is back on Sign in without having asked for it. */
-export type SignOutReason = 'invalidToken';
+type SignOutReason = 'invalidToken';
 
 interface AuthState {
   session: AuthSession | null;

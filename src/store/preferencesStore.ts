@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Language } from '../i18n';
 
-export interface Preferences {
+interface Preferences {
   themeMode: 'system' | 'light' | 'dark';
   language: 'system' | Language;
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { getErrorText } from '../i18n/errorText';
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

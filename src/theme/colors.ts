@@ -1,11 +1,3 @@
-/** `fill` carries `onFill` text; `soft` carries `text`. */
-export interface ToneColors {
-  fill: string;
-  onFill: string;
-  soft: string;
-  text: string;
-}
-
 const ink = '#16161F';
 const navy = '#1A1A2E';
 const yellow = '#FFD700';
@@ -34,6 +26,7 @@ export const lightColors = {
   onHeroSecondary: '#C9C9D6',
   heroTrack: '#3A3A50',
   scrim: 'rgba(17, 17, 24, 0.55)',
+  // In each tone, `fill` carries `onFill` text and `soft` carries `text`.
   correct: { fill: '#15803D', onFill: white, soft: '#DDF5E4', text: '#14652F' },
   wrong: { fill: '#CF2F2F', onFill: white, soft: '#FDE5E2', text: '#A82222' },
   answered: {

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
   /** Values for the `boxShadow` style. */

@@ -1,6 +1,5 @@
 /** One family per weight: Android resolves bundled fonts by file name, not by fontWeight. */
 export const fonts = {
-  regular: 'Metropolis-Regular',
   medium: 'Metropolis-Medium',
   semiBold: 'Metropolis-SemiBold',
   bold: 'Metropolis-Bold',

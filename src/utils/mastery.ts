@@ -1,6 +1,6 @@
 import type { Tone } from '../theme';
 
-export type MasteryBand = 'low' | 'middle' | 'high';
+type MasteryBand = 'low' | 'middle' | 'high';
 
 export const bandThresholdsPct = { middle: 60, high: 80 };
 

@@ -7,7 +7,7 @@ import {
   type DemoQuestion,
 } from './questions';
 
-export interface MathSkill {
+interface MathSkill {
   title: string;
   standardCode: string;
   /** `a` and `b` are coprime, and 2 <= a < b. */

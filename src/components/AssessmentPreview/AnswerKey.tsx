@@ -7,7 +7,7 @@ import { formatPlainNumber } from '../../utils/numbers';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
-export type KeyedQuestion = Pick<
+type KeyedQuestion = Pick<
   Schemas['Question'],
   | 'type'
   | 'choices'

@@ -15,8 +15,6 @@ interface NavigationHeaderProps {
   title?: string;
   subtitle?: string;
   backIcon?: LucideIcon;
-  /** Defaults to going back. */
-  onBack?: () => void;
   /** Usually one IconButton. */
   action?: ReactNode;
   /** For a screen that reports being offline in its own words. */
@@ -28,7 +26,6 @@ export function NavigationHeader({
   title,
   subtitle,
   backIcon = ChevronLeft,
-  onBack,
   action,
   isOfflineNoticeHidden = false,
 }: NavigationHeaderProps) {
@@ -41,7 +38,7 @@ export function NavigationHeader({
         <IconButton
           icon={backIcon}
           label={t('back')}
-          onPress={onBack ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
         <Column isFlexible>
           {title ? (

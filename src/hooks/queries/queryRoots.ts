@@ -18,7 +18,7 @@ export const queryRoots = {
   standards: 'standards',
 } as const;
 
-export type QueryRoot = keyof typeof queryRoots;
+type QueryRoot = keyof typeof queryRoots;
 
 /** Returns a function that refetches mounted queries under `roots` and marks the rest stale. */
 export function useRefreshRoots() {

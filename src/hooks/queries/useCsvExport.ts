@@ -5,7 +5,7 @@ import { useApi, useServices } from '../contexts';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
-export interface CsvExport {
+interface CsvExport {
   url:
     | '/sessions/{id}/results.csv'
     | '/classes/{id}/gradebook.csv'

@@ -6,7 +6,7 @@ import { queryRoots, useRefreshQueue } from './queryRoots';
 
 export type Flag = Schemas['Flag'];
 
-export interface FlagFilter {
+interface FlagFilter {
   classId: string;
   studentId?: string;
   isResolved: boolean;

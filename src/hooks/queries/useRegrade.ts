@@ -4,7 +4,7 @@ import { useApi } from '../contexts';
 import { useRefreshRoots } from './queryRoots';
 import { useSnapshotCache } from './useTeacherSnapshot';
 
-export interface SessionQuestionIds {
+interface SessionQuestionIds {
   sessionId: string;
   questionId: string;
 }

@@ -72,7 +72,7 @@ export function useEndSession() {
   });
 }
 
-export interface SessionStart extends Omit<Schemas['SessionInput'], 'title'> {
+interface SessionStart extends Omit<Schemas['SessionInput'], 'title'> {
   launchesImmediately: boolean;
   /** The class's live session, which is ended first. */
   replacedSessionId?: string;

@@ -6,7 +6,7 @@ type ErrorBody = Schemas['ApiError'];
 export type FieldError = NonNullable<ErrorBody['fields']>[string];
 
 /** The server's codes, plus the failures in which no error body arrives. */
-export type ApiErrorCode =
+type ApiErrorCode =
   Schemas['ErrorCode'] | 'timeout' | 'networkFailure' | 'serverFailure';
 
 interface ApiErrorDetails extends Omit<ErrorBody, 'code'> {

@@ -14,7 +14,7 @@ export const STARTERS = [
   { id: 'priorKnowledge', format: 'launch' },
 ] as const;
 
-export type Starter = (typeof STARTERS)[number];
+type Starter = (typeof STARTERS)[number];
 
 function createOpenEndedQuestion(prompt: string): QuestionValues {
   return { ...createQuestionValues(), type: 'text', isOpenEnded: true, prompt };

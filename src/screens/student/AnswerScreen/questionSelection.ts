@@ -13,7 +13,7 @@ import { getUnsentAnswer, type Drafts } from './drafts';
  */
 export type InputGuard = 'none' | 'delay' | 'confirmation';
 
-export interface Selection {
+interface Selection {
   /** The questions from which this selection was made. */
   questions: StudentQuestion[];
   currentId: string | undefined;

@@ -89,6 +89,5 @@ export function LowestAccuracyCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  title: { flexShrink: 1 },
   actions: { paddingTop: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { ClassFormSheet } from '../../../components/ClassFormSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { LargeHeader } from '../../../components/LargeHeader';
 import { QueryState } from '../../../components/QueryState';
-import { RecoveryCodePrompt } from '../../../components/RecoveryCodePrompt';
+import { ResetCodePrompt } from '../../../components/ResetCodePrompt';
 import { Screen } from '../../../components/Screen';
 import { ScreenScroll } from '../../../components/ScreenScroll';
 import { StartSessionSheet } from '../../../components/StartSessionSheet';
@@ -79,7 +79,7 @@ export function TeacherHomeScreen() {
                 />
               ))}
               <LibraryShortcuts />
-              <RecoveryCodePrompt />
+              <ResetCodePrompt />
               <ArchivedClasses classes={archivedClasses} />
             </>
           )}

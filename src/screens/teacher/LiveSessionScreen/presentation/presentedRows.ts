@@ -8,7 +8,7 @@ import type {
 
 const MAX_TYPED_ROW_COUNT = 5;
 
-export interface PresentedRow {
+interface PresentedRow {
   /** Null for the pooled typed answers. */
   answer: string | null;
   count: number;

@@ -13,7 +13,7 @@ export interface Figure {
   detail?: string;
 }
 
-export interface Totals {
+interface Totals {
   figures: Figure[];
   segments: { percent: number; color: string }[];
 }

@@ -8,7 +8,7 @@ import { ListRow } from '../ListRow';
 import { SavedResetCodeSheet } from '../SavedResetCodeSheet';
 
 /** Shown until the user has saved a reset code: no email can recover the account. */
-export function RecoveryCodePrompt() {
+export function ResetCodePrompt() {
   const { t } = useTranslation('account');
   const { hasSavedResetCode } = useCurrentUser();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
