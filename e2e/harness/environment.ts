@@ -1,7 +1,7 @@
 const VARIABLE_NAME = 'E2E_ENVIRONMENT';
 
 /** The addresses of one test run's database, server and preview. */
-export interface Environment {
+interface Environment {
   databaseUrl: string;
   apiUrl: string;
   previewUrl: string;

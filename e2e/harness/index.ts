@@ -4,6 +4,7 @@ export {
   createTeacher,
   generateCredentials,
   type Account,
+  type Credentials,
 } from './accounts';
 export { queryDatabase } from './api';
 export { capture } from './capture';

@@ -15,7 +15,7 @@ import type { Cleanup } from './cleanup';
 export async function startPreview(
   apiUrl: string,
   cleanup: Cleanup,
-  overrides: InlineConfig,
+  overrides: InlineConfig = {},
 ): Promise<string> {
   const outDir = await mkdtemp(path.join(tmpdir(), 'bellslip-preview-'));
   cleanup.add(() => rm(outDir, { recursive: true }));

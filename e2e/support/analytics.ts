@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
-import { createTeacher, queryDatabase, type Account } from '../harness';
+import { createTeacher, queryDatabase } from '../harness';
 import { buildQuestion, createAssessment, createTarget } from './assessments';
 import { createClass, enrollStudents } from './classes';
 import { pressButton } from './interactions';
-import {
-  endSession,
-  openAllQuestions,
-  startSession,
-  submitResponse,
-} from './sessions';
+import { runWholeSession } from './sessions';
 
 export async function createClassOf(displayNames: string[], classFields = {}) {
   const teacher = await createTeacher();
@@ -18,7 +13,7 @@ export async function createClassOf(displayNames: string[], classFields = {}) {
   return { teacher, schoolClass, students, target };
 }
 
-interface Lesson {
+interface SessionOptions {
   /** For each student, the answer to each question; null skips it. The default key is "25". */
   answers: (string | null)[][];
   daysAgo?: number;
@@ -30,7 +25,13 @@ interface Lesson {
 /** Runs a session from start to end. Without `questions`, there is one per answer. */
 export async function runSession(
   { teacher, schoolClass, students, target },
-  { answers, daysAgo = 0, showFeedback = true, questions, ...fields }: Lesson,
+  {
+    answers,
+    daysAgo = 0,
+    showFeedback = true,
+    questions,
+    ...fields
+  }: SessionOptions,
 ) {
   const assessment = await createAssessment(teacher, {
     ...fields,
@@ -38,22 +39,12 @@ export async function runSession(
       buildQuestion({ standardIds: [target.id], ...question }),
     ),
   });
-  const session = await startSession(teacher, {
-    classId: schoolClass.id,
-    assessmentId: assessment.id,
-    launchMode: 'concurrent',
-    showFeedback,
-  });
-  const questionRuns = await openAllQuestions(teacher, session);
-  await Promise.all(
-    students.flatMap((student: Account, studentIndex: number) =>
-      answers[studentIndex]?.map(
-        (answer, index) =>
-          answer && submitResponse(student, questionRuns[index], answer),
-      ),
-    ),
+  const session = await runWholeSession(
+    teacher,
+    { classId: schoolClass.id, assessmentId: assessment.id, showFeedback },
+    students,
+    answers,
   );
-  await endSession(teacher, session);
   await queryDatabase(
     `update sessions set started_at = started_at - $2 * interval '1 day' where id = $1`,
     [session.id, daysAgo],

@@ -3,7 +3,7 @@ import {
   createTeacher,
   queryDatabase,
   type Account,
-  type Device,
+  type OpenDevice,
 } from '../harness';
 import { buildQuestion, createAssessment, createTarget } from './assessments';
 import { createClass, enrollStudents } from './classes';
@@ -73,7 +73,7 @@ export function pressLiveBanner(page: Page) {
 }
 
 export async function openAnswerScreen(
-  openDevice: (account: Account) => Promise<Device>,
+  openDevice: OpenDevice,
   student: Account,
 ) {
   const device = await openDevice(student);

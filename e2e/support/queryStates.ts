@@ -2,9 +2,9 @@ import {
   capture,
   failRequests,
   holdRequests,
+  type Device,
   type Translate,
 } from '../harness';
-import type { Device } from '../harness/device';
 
 interface QueryScreen {
   /** The prefix of the three screenshots. */

@@ -40,3 +40,29 @@ export async function openAllQuestions(teacher, session) {
   );
   return items;
 }
+
+/** Starts a session, opens every question, and ends it. `answers` has a row per student; null skips a question. */
+export async function runWholeSession(
+  teacher: Account,
+  fields,
+  students: Account[],
+  answers: (string | null)[][],
+) {
+  const session = await startSession(teacher, {
+    launchMode: 'concurrent',
+    ...fields,
+  });
+  const questionRuns = await openAllQuestions(teacher, session);
+  const getQuestionRun = (index: number) =>
+    questionRuns.find(run => run.questionId === session.questions[index].id);
+  await Promise.all(
+    students.flatMap((student, studentIndex) =>
+      answers[studentIndex]?.map(
+        (answer, index) =>
+          answer && submitResponse(student, getQuestionRun(index), answer),
+      ),
+    ),
+  );
+  await endSession(teacher, session);
+  return session;
+}
