@@ -9,9 +9,9 @@ import {
 import { createTranslator, type Translate } from './translations';
 import { DEFAULT_VARIANT, type Variant, type VariantOptions } from './variants';
 
-/** Chromium logs these itself whenever a request fails; the app cannot prevent them. */
+/** Chromium logs these itself whenever a request fails or the server closes a socket first; the app cannot prevent them. */
 const NETWORK_LOG_PATTERN =
-  /^(Failed to load resource|WebSocket connection to .* failed)/;
+  /^(Failed to load resource|WebSocket connection to .* failed|WebSocket is already in CLOSING or CLOSED state)/;
 
 /** Launches the app in its own browser context, signed in when given an account. */
 export type OpenDevice = (
