@@ -16,7 +16,11 @@ import {
   launchQuestion,
   submitResponse,
 } from '../support/sessions.ts';
-import { recordEvents, waitForEvent } from '../support/sockets.ts';
+import {
+  connectSocket,
+  recordEvents,
+  waitForEvent,
+} from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -58,6 +62,18 @@ describe('GET /classes/:id/students', () => {
     const [row] = await getRoster(teacher, schoolClass);
 
     expect(row.isResetAllowed).toBe(true);
+  });
+
+  it('notifies the teacher when a student allows password resets', async () => {
+    const { teacher, schoolClass, student } =
+      await createClassWithStudent(server);
+    const event = waitForEvent(await connectSocket(teacher), 'classChanged');
+
+    await student.put(`/me/reset-permissions/${teacher.id}`, {
+      isAllowed: true,
+    });
+
+    expect(await event).toEqual({ classId: schoolClass.id });
   });
 });
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useIssueResetCode } from '../../hooks/queries/useResetCodes';
 import { hasErrorCode, limits } from '../../services/api';
 import { Button } from '../Button';
-import { ErrorNotice } from '../Notice';
+import { ErrorNotice, Notice } from '../Notice';
 import { ResetCodeCard } from '../ResetCodeCard';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -10,6 +10,8 @@ import { Text } from '../Text';
 interface Student {
   id: string;
   name: string;
+  /** Undefined where it is unknown until the server refuses a code. */
+  isResetAllowed?: boolean;
 }
 
 interface IssueResetCodeSheetProps {
@@ -24,7 +26,7 @@ function IssueResetCodeSteps({
   student,
   onClose,
 }: IssueResetCodeSheetProps & { student: Student }) {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'common', 'errors']);
   const issueCode = useIssueResetCode(classId);
   const values = { name: student.name, minutes: limits.issuedResetCodeMinutes };
 
@@ -37,10 +39,13 @@ function IssueResetCodeSteps({
       </>
     );
   }
-  if (hasErrorCode(issueCode.error, 'resetNotAllowed')) {
+  if (
+    student.isResetAllowed === false ||
+    hasErrorCode(issueCode.error, 'resetNotAllowed')
+  ) {
     return (
       <>
-        <ErrorNotice error={issueCode.error} />
+        <Notice message={t('errors:codes.resetNotAllowed')} />
         <Text isSecondary>{t('issueCode.notAllowedHelp', values)}</Text>
         <Button
           variant="secondary"

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { classes, enrollments } from '../../db/schema/index.ts';
+import { getUserRoom } from '../../realtime/rooms.ts';
 import { isEnrolledStudent } from '../classes/access.ts';
 import {
   notifyClassChanged,
@@ -41,5 +42,20 @@ export async function notifyUserChanged(
       studentId: userId,
       isEnrolled: change !== 'deleted',
     });
+  }
+}
+
+/** Makes the teacher refetch the rosters that show whether the student allows resets. */
+export async function notifyResetPermissionChanged(
+  { db, publisher }: AppContext,
+  studentId: string,
+  teacherId: string,
+) {
+  const { joinedClasses } = await listMemberships(db, studentId);
+  const sharedClasses = joinedClasses.filter(
+    row => row.teacherId === teacherId,
+  );
+  for (const { classId } of sharedClasses) {
+    publisher.publish([getUserRoom(teacherId)], 'classChanged', { classId });
   }
 }

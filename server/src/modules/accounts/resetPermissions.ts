@@ -11,6 +11,7 @@ import {
 } from '../../db/schema/index.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
 import { isEnrolledStudent } from '../classes/access.ts';
+import { notifyResetPermissionChanged } from './notifications.ts';
 import { lockUser } from './users.ts';
 
 function matchPermission(studentId: string, teacherId: string) {
@@ -66,13 +67,14 @@ export async function listResetPermissions(db: Database, studentId: string) {
   }));
 }
 
-export function setResetPermission(
-  { db, clock }: AppContext,
+export async function setResetPermission(
+  context: AppContext,
   studentId: string,
   teacherId: string,
   isAllowed: boolean,
 ) {
-  return db.transaction(async tx => {
+  const { db, clock } = context;
+  const updatedPermission = await db.transaction(async tx => {
     await lockUser(tx, studentId);
     const permissions = await listResetPermissions(tx, studentId);
     const permission = permissions.find(item => item.teacherId === teacherId);
@@ -99,4 +101,6 @@ export function setResetPermission(
     }
     return { ...permission, isAllowed };
   });
+  await notifyResetPermissionChanged(context, studentId, teacherId);
+  return updatedPermission;
 }

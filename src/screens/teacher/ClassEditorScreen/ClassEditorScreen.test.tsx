@@ -57,6 +57,16 @@ it('opens the live session instead of starting another', async () => {
   expect(await screen.findByText('What is 50% of 50?')).toBeOnTheScreen();
 });
 
+it('offers no reset code for a student who has not allowed it', async () => {
+  await renderClassEditor();
+  await pressButton(/^Maya Chen/);
+
+  await pressButton(/^Help reset password/);
+
+  await screen.findByText(/hasn’t allowed you to reset/);
+  expect(screen.queryByRole('button', { name: 'Get a reset code' })).toBeNull();
+});
+
 it('keeps the code when a student is removed without the option', async () => {
   const { server } = await renderClassEditor();
 

@@ -34,7 +34,7 @@ export function StudentSheets({
   const navigation = useNavigation();
   const removeStudent = useRemoveStudent(classId);
   const { student } = action;
-  const { studentId, displayName } = student;
+  const { studentId, displayName, isResetAllowed } = student;
   const openSheet = (name: StudentAction['name']) =>
     onChange({ student, name });
   const closeSheet = () => openSheet(null);
@@ -60,9 +60,7 @@ export function StudentSheets({
           {
             icon: KeyRound,
             title: t('roster.resetPassword'),
-            subtitle: student.isResetAllowed
-              ? undefined
-              : t('roster.resetNotAllowed'),
+            subtitle: isResetAllowed ? undefined : t('roster.resetNotAllowed'),
             onPress: () => openSheet('resetCode'),
           },
           {
@@ -83,7 +81,7 @@ export function StudentSheets({
         classId={classId}
         student={
           action.name === 'resetCode'
-            ? { id: studentId, name: displayName }
+            ? { id: studentId, name: displayName, isResetAllowed }
             : null
         }
         onClose={closeSheet}
