@@ -2,6 +2,7 @@ import {
   toAnalyticsQuery,
   type AnalyticsFilter,
 } from '../utils/analyticsFilter';
+import { useCurrentHour } from './useCurrentHour';
 import { useStoredState } from './useStoredState';
 
 const DEFAULT_FILTER: AnalyticsFilter = { range: 'month' };
@@ -12,9 +13,10 @@ export function useAnalyticsFilter() {
     'analyticsFilter',
     DEFAULT_FILTER,
   );
+  const currentHour = useCurrentHour();
   return {
     filter: value,
     setFilter: setValue,
-    filterQuery: isLoaded ? toAnalyticsQuery(value, new Date()) : undefined,
+    filterQuery: isLoaded ? toAnalyticsQuery(value, currentHour) : undefined,
   };
 }

@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useCurrentHour } from '../../../hooks/useCurrentHour';
 import { formatDate, formatPercent } from '../../../i18n/format';
 import { formatQuestionsSoFar } from '../../../i18n/masteryText';
 import { useTheme } from '../../../theme';
@@ -31,7 +32,7 @@ export function GoalCard({ goal, onPress }: GoalCardProps) {
   const { t } = useTranslation(['goals', 'mastery']);
   const { colors } = useTheme();
   const { masteryPct, progressPct, targetPct } = goal;
-  const now = new Date();
+  const now = useCurrentHour();
   const state = getGoalState(goal, now);
   const dueDate = parseCalendarDate(goal.dueDate);
   const isDueThisYear = dueDate.getFullYear() === now.getFullYear();

@@ -19,6 +19,7 @@ import {
   type StudentClass,
 } from '../../../hooks/queries/useClasses';
 import { useLiveSessions } from '../../../hooks/queries/useLiveSessions';
+import { useCurrentHour } from '../../../hooks/useCurrentHour';
 import { formatDate } from '../../../i18n/format';
 import { sizes } from '../../../theme';
 import { splitName } from '../../../utils/names';
@@ -47,6 +48,7 @@ function ClassSection({
 
 export function StudentHomeScreen() {
   const { t } = useTranslation('studentHome');
+  const currentHour = useCurrentHour();
   const navigation = useNavigation();
   const { haptics } = useServices();
   const [firstName] = splitName(useCurrentUser().displayName);
@@ -101,7 +103,7 @@ export function StudentHomeScreen() {
         }
       >
         <LargeHeader
-          overline={formatDate(new Date(), 'weekday')}
+          overline={formatDate(currentHour, 'weekday')}
           title={t('greeting', { name: firstName })}
         />
         {liveSessions.data?.map(session => (
