@@ -6,7 +6,11 @@ import { getCopyTitle } from './copyTitle';
 import { toAssessmentRequest, toQuestionRequest } from './requests';
 import { createStarterValues, STARTERS } from './starters';
 import { isAssessmentComplete, listQuestionErrors } from './validation';
-import { createQuestionValues, toAssessmentValues } from './values';
+import {
+  createAssessmentValues,
+  createQuestionValues,
+  toAssessmentValues,
+} from './values';
 
 function buildChoices(...texts: string[]) {
   return texts.map((text, index) => ({ id: String(index), text }));
@@ -99,6 +103,19 @@ describe('toAssessmentValues', () => {
     );
 
     expect(toAssessmentRequest(values).questions).toMatchObject([question]);
+  });
+});
+
+describe('isAssessmentComplete', () => {
+  it('validates the questions again when a poll becomes a quiz', () => {
+    const poll = createAssessmentValues({
+      title: 'Percents',
+      format: 'poll',
+      questions: [buildValues({ correctChoiceId: undefined })],
+    });
+
+    expect(isAssessmentComplete(poll)).toBe(true);
+    expect(isAssessmentComplete({ ...poll, format: 'quiz' })).toBe(false);
   });
 });
 

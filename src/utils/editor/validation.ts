@@ -158,12 +158,29 @@ export function listQuestionErrors(question: QuestionValues, isPoll: boolean) {
   );
 }
 
+/** An edit replaces its question's object, so a keystroke validates at most one question. */
+const validQuestions = {
+  poll: new WeakSet<QuestionValues>(),
+  scored: new WeakSet<QuestionValues>(),
+};
+
+function isQuestionComplete(question: QuestionValues, isPoll: boolean) {
+  const cache = isPoll ? validQuestions.poll : validQuestions.scored;
+  if (
+    !cache.has(question) &&
+    listQuestionErrors(question, isPoll).length === 0
+  ) {
+    cache.add(question);
+  }
+  return cache.has(question);
+}
+
 export function findIncompleteQuestion({
   format,
   questions,
 }: AssessmentValues) {
   return questions.find(
-    question => listQuestionErrors(question, format === 'poll').length > 0,
+    question => !isQuestionComplete(question, format === 'poll'),
   );
 }
 
