@@ -10,7 +10,7 @@ import { Row } from '../../../components/Stack';
 import { useLayout } from '../../../hooks/useLayout';
 import { useIsOnline } from '../../../store/connectionStore';
 import type { SessionAction, SessionActions } from './sessionActions';
-import { useIsDense } from './useIsDense';
+import { usePaneLayout } from './usePaneLayout';
 
 export interface ActionBarProps extends Partial<SessionActions> {
   isBusy: boolean;
@@ -37,7 +37,7 @@ export function ActionBar({
 }: ActionBarProps) {
   const { t } = useTranslation('live');
   const { isCompact } = useLayout();
-  const isDense = useIsDense();
+  const { isDense } = usePaneLayout();
   const isOnline = useIsOnline();
   const [pressedVariant, setPressedVariant] = useState('primary');
   return (

@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { useLayout } from '../../../hooks/useLayout';
 import type { Schemas } from '../../../services/api';
 import { spacing } from '../../../theme';
-import { useIsDense } from './useIsDense';
+import { usePaneLayout } from './usePaneLayout';
 
 interface SessionHeaderProps {
   session: Schemas['SessionHeader'];
@@ -27,7 +27,7 @@ export function SessionHeader({
   const { t } = useTranslation('live');
   const navigation = useNavigation();
   const { isCompact } = useLayout();
-  const isDense = useIsDense();
+  const { isDense } = usePaneLayout();
   const endProps = {
     variant: 'secondary',
     label: t('endSession'),

@@ -32,11 +32,12 @@ export function StudentGrid({
   const { fontScale, ...windowSize } = useWindowDimensions();
   // The window stands in until the first layout.
   const [size, setSize] = useState({ width: windowSize.width, height: 0 });
+  const [headerHeight, setHeaderHeight] = useState(0);
   const namedStudents = useMemo(() => getShortNames(students), [students]);
   const flaggedIds = new Set(flags.map(flag => flag.studentId));
   const { columnCount, tileHeight, isLarge } = getGridLayout({
     width: size.width - 2 * spacing.lg,
-    height: header ? 0 : size.height,
+    height: size.height - (header ? headerHeight : 0),
     studentCount: students.length,
     fontScale,
   });
@@ -64,8 +65,18 @@ export function StudentGrid({
             onPress={onSelectStudent}
           />
         )}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          header && (
+            <View
+              style={styles.header}
+              onLayout={event =>
+                setHeaderHeight(event.nativeEvent.layout.height)
+              }
+            >
+              {header}
+            </View>
+          )
+        }
         ListFooterComponent={footer}
         ListFooterComponentStyle={footer && styles.footer}
         contentContainerStyle={styles.content}

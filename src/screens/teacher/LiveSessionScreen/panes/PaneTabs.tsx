@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/Chip';
 import { ChipRow } from '../../../../components/ChipRow';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
-import { useIsNarrow } from '../useIsNarrow';
+import { usePaneLayout } from '../usePaneLayout';
 
 export type PaneName = 'students' | 'overview' | 'answers' | 'groups';
 
@@ -16,7 +16,7 @@ export interface PaneTabsProps {
 
 export function PaneTabs({ names, selectedName, onSelect }: PaneTabsProps) {
   const { t } = useTranslation('live');
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = usePaneLayout();
   const options = names.map(value => ({ value, label: t(`tabs.${value}`) }));
   if (!isNarrow || names.length <= MAX_NARROW_SEGMENT_COUNT) {
     return (

@@ -8,7 +8,7 @@ import { StudentGrid } from '../grid/StudentGrid';
 import { DenseSummary } from '../summary/DenseSummary';
 import { QuestionSummary } from '../summary/QuestionSummary';
 import type { PaneProps } from '../types';
-import { useIsDense } from '../useIsDense';
+import { usePaneLayout } from '../usePaneLayout';
 import { AnswersPane } from './AnswersPane';
 import { EmptyRosterPane } from './EmptyRosterPane';
 import { GroupsPane } from './GroupsPane';
@@ -37,7 +37,7 @@ function TabbedPane({
   bottomBar,
   ...paneProps
 }: TabbedPaneProps) {
-  const isDense = useIsDense();
+  const { isDense } = usePaneLayout();
   const { view } = paneProps;
   const name = names.includes(selectedName) ? selectedName : 'students';
   const isRosterMissing =
@@ -71,7 +71,7 @@ interface SessionPanesProps extends PaneProps {
 /** One pane at a time on a phone; the grid beside the answers on a tablet. */
 export function SessionPanes({ notice, ...paneProps }: SessionPanesProps) {
   const { isWide } = useLayout();
-  const isDense = useIsDense();
+  const { isDense } = usePaneLayout();
   const [mainName, setMainName] = useState<PaneName>('students');
   const [sideName, setSideName] = useState<PaneName>('answers');
   const { view } = paneProps;

@@ -5,7 +5,7 @@ import { Row } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import { spacing } from '../../../../theme';
 import type { QuestionView } from '../types';
-import { useIsNarrow } from '../useIsNarrow';
+import { usePaneLayout } from '../usePaneLayout';
 import { PromptButton } from './PromptButton';
 import { useTotals, type Figure } from './useTotals';
 
@@ -14,7 +14,7 @@ function InlineFigure({ value, caption, detail }: Figure) {
     <Text
       variant="display"
       numberOfLines={1}
-      style={useIsNarrow() ? styles.narrowFigure : styles.figure}
+      style={usePaneLayout().isNarrow ? styles.narrowFigure : styles.figure}
     >
       {value}
       <Text variant="caption" isSecondary style={styles.caption}>
