@@ -26,13 +26,13 @@ export function EmptyState({
   const { isDense } = useLayout();
   return (
     <Column
-      gap="lg"
+      gap={isDense ? 'md' : 'lg'}
       align="center"
       justify="center"
       style={[styles.container, isDense && styles.dense]}
     >
       <Illustration icon={icon} badgeIcon={badgeIcon} />
-      <Column gap="sm" style={styles.text}>
+      <Column gap="sm" style={[styles.text, !isDense && styles.narrowText]}>
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>
@@ -48,5 +48,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: spacing.xxl },
   dense: { paddingVertical: 0 },
-  text: { width: '100%', maxWidth: 300 },
+  text: { width: '100%' },
+  narrowText: { maxWidth: 300 },
 });

@@ -34,7 +34,12 @@ export function Notice({
       style={[styles.notice, { backgroundColor: soft }]}
     >
       <Icon size={19} color={text} />
-      <Text variant="label" color={text} style={styles.message}>
+      <Text
+        variant="label"
+        color={text}
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {message}
       </Text>
     </Row>

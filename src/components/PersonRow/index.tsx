@@ -1,6 +1,7 @@
 import UserMinus from 'lucide-react-native/icons/user-round-minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { Avatar } from '../Avatar';
 import { IconButton } from '../IconButton';
@@ -24,12 +25,13 @@ export function PersonRow({
   ...rowProps
 }: PersonRowProps) {
   const { t } = useTranslation('classes');
+  const { isCompact } = useLayout();
   return (
     <Row style={onRemove && styles.withButton}>
       <Column isFlexible>
         <ListRow
           {...rowProps}
-          leading={<Avatar name={name} />}
+          leading={!isCompact && <Avatar name={name} />}
           title={name}
           trailing={trailing}
         />

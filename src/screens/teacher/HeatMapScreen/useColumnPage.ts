@@ -5,7 +5,7 @@ import type { Schemas } from '../../../services/api';
 import { spacing } from '../../../theme';
 
 const COLUMN_WIDTH = 58;
-const MIN_NAME_WIDTH = 88;
+const MIN_NAME_WIDTH = 80;
 export const MAX_FONT_SCALE = 1.4;
 
 /** The standards that fit beside the names. Paging instead of scrolling keeps both headers in view. */

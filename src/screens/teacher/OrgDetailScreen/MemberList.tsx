@@ -14,6 +14,7 @@ import {
   type Org,
   type OrgMember,
 } from '../../../hooks/queries/useOrgs';
+import { useLayout } from '../../../hooks/useLayout';
 import { useSheets } from '../../../hooks/useSheets';
 import { formatDate } from '../../../i18n/format';
 
@@ -25,6 +26,7 @@ interface MemberListProps {
 export function MemberList({ org, onRefresh }: MemberListProps) {
   const { t } = useTranslation(['orgs', 'classes']);
   const user = useCurrentUser();
+  const { isCompact } = useLayout();
   const members = useOrgMembers(org.id);
   const removeMember = useRemoveOrgMember(org.id);
   const { openSheet, getSheetProps } = useSheets<'remove'>();
@@ -36,6 +38,11 @@ export function MemberList({ org, onRefresh }: MemberListProps) {
     const joinedText = t('classes:joinedOn', {
       date: formatDate(member.joinedAt),
     });
+    const details = [
+      isOwnRow && t('you'),
+      member.isAdmin && isCompact && t('admin'),
+      joinedText,
+    ];
     function handleRemove() {
       setSelectedMember(member);
       openSheet('remove');
@@ -43,9 +50,10 @@ export function MemberList({ org, onRefresh }: MemberListProps) {
     return (
       <PersonRow
         name={member.displayName}
-        subtitle={isOwnRow ? `${t('you')} · ${joinedText}` : joinedText}
+        subtitle={details.filter(Boolean).join(' · ')}
         trailing={
-          member.isAdmin && <Badge tone="accentSoft" label={t('admin')} />
+          member.isAdmin &&
+          !isCompact && <Badge tone="accentSoft" label={t('admin')} />
         }
         onRemove={org.isAdmin && !isOwnRow ? handleRemove : undefined}
       />
