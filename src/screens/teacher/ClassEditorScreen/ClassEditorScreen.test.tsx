@@ -67,6 +67,24 @@ it('offers no reset code for a student who has not allowed it', async () => {
   expect(screen.queryByRole('button', { name: 'Get a reset code' })).toBeNull();
 });
 
+it('offers a reset code as soon as the student allows it', async () => {
+  const { server } = await renderClassEditor();
+  await pressButton(/^Maya Chen/);
+  await pressButton(/^Help reset password/);
+  await screen.findByText(/hasn’t allowed you to reset/);
+  server.respond({
+    'GET /classes/{id}/students': {
+      items: [buildRosterStudent({ isResetAllowed: true })],
+    },
+  });
+
+  server.emit('classChanged', { classId: 'class-1' });
+
+  expect(
+    await screen.findByRole('button', { name: 'Get a reset code' }),
+  ).toBeOnTheScreen();
+});
+
 it('keeps the code when a student is removed without the option', async () => {
   const { server } = await renderClassEditor();
 

@@ -9,6 +9,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { RemovePersonSheet } from '../../../components/RemovePersonSheet';
 import {
   useRemoveStudent,
+  useRoster,
   type RosterStudent,
 } from '../../../hooks/queries/useRoster';
 import { RosterNameSheet } from './RosterNameSheet';
@@ -33,7 +34,11 @@ export function StudentSheets({
   const { t } = useTranslation('classes');
   const navigation = useNavigation();
   const removeStudent = useRemoveStudent(classId);
-  const { student } = action;
+  // The row can change while a sheet is open, and is gone once the student is removed.
+  const student =
+    useRoster(classId).data?.find(
+      row => row.studentId === action.student.studentId,
+    ) ?? action.student;
   const { studentId, displayName, isResetAllowed } = student;
   const openSheet = (name: StudentAction['name']) =>
     onChange({ student, name });
