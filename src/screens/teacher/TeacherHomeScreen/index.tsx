@@ -14,6 +14,7 @@ import { StartSessionSheet } from '../../../components/StartSessionSheet';
 import { TeacherLiveBanner } from '../../../components/TeacherLiveBanner';
 import { useCurrentUser } from '../../../hooks/contexts';
 import { useClasses } from '../../../hooks/queries/useClasses';
+import { useCurrentHour } from '../../../hooks/useCurrentHour';
 import { ArchivedClasses } from './ArchivedClasses';
 import { ClassCard } from './ClassCard';
 import { LibraryShortcuts } from './LibraryShortcuts';
@@ -30,6 +31,7 @@ function getDayPart(hour: number) {
 export function TeacherHomeScreen() {
   const { t } = useTranslation('classes');
   const { displayName } = useCurrentUser();
+  const currentHour = useCurrentHour();
   const classes = useClasses();
   const [isAdding, setIsAdding] = useState(false);
   const [startClassId, setStartClassId] = useState<string>();
@@ -45,7 +47,7 @@ export function TeacherHomeScreen() {
     <Screen hasGradient>
       <ScreenScroll onRefresh={classes.refetch}>
         <LargeHeader
-          overline={t(`greetings.${getDayPart(new Date().getHours())}`, {
+          overline={t(`greetings.${getDayPart(currentHour.getHours())}`, {
             name: displayName,
           })}
           title={t('home.title')}
