@@ -33,7 +33,7 @@ function expectPromptInView(page) {
   });
 }
 
-for (const variant of getVariants('narrow,large-text')) {
+for (const variant of getVariants('default,narrow,large-text')) {
   test.describe(variant.name, () => {
     test('shows the whole prompt between the previous result and the keypad', async ({
       openDevice,

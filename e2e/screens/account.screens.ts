@@ -73,15 +73,15 @@ test('account tab', async ({ openDevice, t }) => {
 });
 
 test('account tab of a student', async ({ openDevice, t }) => {
-  const { page, goOffline } = await openDevice(await createStudent());
+  const { page, goOffline, goOnline } = await openDevice(await createStudent());
   await pressTab(page, t('tabs.account'));
+  await goOffline();
+  await capture(page, 'account-offline');
+
+  await goOnline();
   await page.getByRole('button', { name: /Maya Chen/ }).click();
   await page.getByRole('dialog').waitFor();
   await capture(page, 'account-edit-name');
-  await closeSheet(page);
-
-  await goOffline();
-  await capture(page, 'account-offline');
 });
 
 async function openPasswordRecovery(page, t) {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOutcome, type StudentQuestion } from '../../utils/studentSnapshot';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Column, Row } from '../Stack';
@@ -17,8 +16,6 @@ interface QuestionReviewProps {
   prompt?: string;
   unsentAnswer?: string;
   trailing?: ReactNode;
-  /** Replaces the explanation with a button that calls this. */
-  onShowExplanation?: () => void;
 }
 
 /** A closed question with the student's own answer and whatever feedback they may see. */
@@ -28,9 +25,8 @@ export function QuestionReview({
   prompt,
   unsentAnswer,
   trailing,
-  onShowExplanation,
 }: QuestionReviewProps) {
-  const { t } = useTranslation(['common', 'answer']);
+  const { t } = useTranslation();
   const explanation = question.feedback?.explanation;
   return (
     <Card>
@@ -45,20 +41,8 @@ export function QuestionReview({
         {trailing}
       </Row>
       {prompt ? <Text variant="bodyLarge">{prompt}</Text> : null}
-      <Row gap="sm">
-        <Column isFlexible>
-          <AnswerLines question={question} unsentAnswer={unsentAnswer} />
-        </Column>
-        {explanation && onShowExplanation ? (
-          <Button
-            label={t('answer:result.showExplanation')}
-            size="small"
-            variant="secondary"
-            onPress={onShowExplanation}
-          />
-        ) : null}
-      </Row>
-      {explanation && !onShowExplanation ? (
+      <AnswerLines question={question} unsentAnswer={unsentAnswer} />
+      {explanation ? (
         <>
           <Divider />
           <Explanation text={explanation} />

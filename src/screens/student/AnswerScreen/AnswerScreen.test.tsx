@@ -157,14 +157,14 @@ describe('the previous result', () => {
   it('hides the keypad while it is expanded', async () => {
     await renderWithPreviousResult({ type: 'numeric' });
 
-    await pressButton('See why');
+    await pressButton('Question 1, Correct!, see more');
 
     expect(screen.queryByRole('button', { name: 'Minus' })).toBeNull();
   });
 
   it('restores the keypad when it is dismissed while expanded', async () => {
     await renderWithPreviousResult({ type: 'numeric' });
-    await pressButton('See why');
+    await pressButton('Question 1, Correct!, see more');
 
     await pressButton('Hide this result');
 

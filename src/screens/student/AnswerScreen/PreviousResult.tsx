@@ -9,8 +9,8 @@ import { OutcomeIcon } from '../../../components/QuestionReview/OutcomeIcon';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useLayout } from '../../../hooks/useLayout';
 import { sizes, spacing, useTheme } from '../../../theme';
+import { formatAnswer } from '../../../utils/answers';
 import {
   getOutcome,
   type StudentQuestion,
@@ -20,7 +20,7 @@ import { useResultTitle } from './useResultTitle';
 interface PreviousResultProps {
   question: StudentQuestion;
   unsentAnswer: string | undefined;
-  /** Hides the explanation, or in a dense layout everything but the outcome. */
+  /** Shows only the outcome, which leaves room for the question. */
   isCollapsed: boolean;
   onExpand: () => void;
   onDismiss: () => void;
@@ -36,16 +36,14 @@ export function PreviousResult({
 }: PreviousResultProps) {
   const { t } = useTranslation(['answer', 'common']);
   const { colors } = useTheme();
-  const { isDense } = useLayout();
   const title = useResultTitle(question);
 
-  if (!isCollapsed || !isDense) {
+  if (!isCollapsed) {
     return (
       <QuestionReview
         question={question}
         title={title}
         unsentAnswer={unsentAnswer}
-        onShowExplanation={isCollapsed ? onExpand : undefined}
         trailing={
           <IconButton
             icon={X}
@@ -58,7 +56,10 @@ export function PreviousResult({
     );
   }
   const number = question.position + 1;
-  const outcomeText = unsentAnswer === undefined ? title : t('notSent');
+  const outcomeText =
+    unsentAnswer === undefined
+      ? title
+      : `${t('result.unsentAnswer')} ${formatAnswer(question, unsentAnswer)}`;
   return (
     <Card style={styles.summary}>
       <Touchable
