@@ -50,6 +50,7 @@ export function buildStudentMastery(
 export function buildClassSession(overrides = {}): Schemas['ClassSession'] {
   return {
     id: 'session-1',
+    assessmentId: 'assessment-1',
     title: 'Percents',
     format: 'exitTicket',
     kind: 'formative',

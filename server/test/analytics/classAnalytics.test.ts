@@ -178,6 +178,16 @@ describe('past sessions', () => {
     expect(body.items).toMatchObject([{ id, averagePct: 100 }]);
   });
 
+  it("names each session's assessment", async () => {
+    const fixture = await createClassOf(server);
+    const { teacher, schoolClass } = fixture;
+    const { assessmentId } = await runSession(fixture, [[CORRECT]]);
+
+    const { body } = await teacher.get(`/classes/${schoolClass.id}/sessions`);
+
+    expect(body.items).toMatchObject([{ assessmentId }]);
+  });
+
   it('pages through every session, newest first', async () => {
     const { teacher, schoolClass } = await createClassOf(server, []);
     const expectedIds: string[] = [];

@@ -16,6 +16,7 @@ import { AssessmentChoice, FixedAssessment } from './AssessmentChoice';
 import { ClassChoice } from './ClassChoice';
 import { LiveSessionConflictSheet } from './LiveSessionConflictSheet';
 import { OptionFields } from './OptionFields';
+import { PreviousSessionNotice } from './PreviousSessionNotice';
 import {
   getDefaultOptions,
   type SessionOptions,
@@ -133,6 +134,14 @@ export function StartSessionForm({
           <UnsavedDraftNotice
             assessmentId={source.id}
             onOpenEditor={openEditor}
+          />
+        )}
+        {source && classId && (
+          // The key stops the previous class's sessions from showing while the next load.
+          <PreviousSessionNotice
+            key={classId}
+            classId={classId}
+            assessmentId={source.id}
           />
         )}
         <OptionFields

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../dev/testing';
+import { buildClassSession } from '../../../dev/testing/analyticsFixtures';
 import {
   buildAssessment,
   buildPage,
@@ -52,6 +53,18 @@ it('does not warn about an assessment that was opened without edits', async () =
 
   await screen.findByRole('radio', { name: /^Unit rates/, checked: true });
   expect(screen.queryByText(DRAFT_NOTICE)).toBeNull();
+});
+
+it('says when the class already answered the chosen assessment', async () => {
+  await renderTeacher({
+    'GET /classes/{id}/sessions': buildPage(buildClassSession()),
+  });
+
+  await openSheetFromHome();
+
+  expect(
+    await screen.findByText(/^This class already answered it on/),
+  ).toBeOnTheScreen();
 });
 
 it('offers no launch mode for a single question', async () => {

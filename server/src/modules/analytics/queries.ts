@@ -29,6 +29,7 @@ export function selectEndedSessions(db: Database, condition: SQL | undefined) {
       id: sessions.id,
       classId: sessions.classId,
       className: classes.name,
+      assessmentId: sessions.assessmentId,
       title: sessions.title,
       format: sessions.format,
       kind: sessions.kind,

@@ -54,7 +54,13 @@ const endedSessionSchema = z.object({
 });
 
 const classSessionSchema = endedSessionSchema
-  .extend({ participantCount: z.int(), averagePct: percentageSchema })
+  .extend({
+    assessmentId: idSchema
+      .nullable()
+      .describe('Null for an ad hoc session or a deleted assessment.'),
+    participantCount: z.int(),
+    averagePct: percentageSchema,
+  })
   .meta({ id: 'ClassSession' });
 
 export const classSessionPageSchema = createPageSchema(
