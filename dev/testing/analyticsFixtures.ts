@@ -90,6 +90,7 @@ export function buildStudentResult(overrides = {}): Schemas['StudentResult'] {
     earnedPoints: 0,
     possiblePoints: 1,
     scorePct: 0,
+    hasJoinedLater: false,
     unansweredQuestionIds: [],
     ...overrides,
   };

@@ -38,9 +38,13 @@ export function formatPoints(points: {
 /** The points of a session score, or the reason that there is none. */
 export function formatSessionScore(score: {
   hasResponses: boolean;
+  hasJoinedLater?: boolean;
   earnedPoints: number;
   possiblePoints: number;
 }): string {
+  if (score.hasJoinedLater) {
+    return i18next.t('mastery:joinedLater');
+  }
   if (!score.hasResponses) {
     return i18next.t('mastery:noAnswers');
   }

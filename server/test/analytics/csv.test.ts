@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { expect, it } from 'vitest';
-import { removeStudent } from '../support/classes.ts';
+import { enrollStudent, removeStudent } from '../support/classes.ts';
 import {
   CORRECT,
   createClassOf,
@@ -45,6 +45,20 @@ it("exports a session's scores and answers", async () => {
     'Ava|33.33|1|3|25|1|20|0|Skipped|0',
     'Ben|No answers||||||||',
   ]);
+});
+
+it('labels a student who joined after the session ended', async () => {
+  const fixture = await createClassOf(server, ['Ava']);
+  const { id } = await runSession(fixture, [[CORRECT]]);
+  server.clock.advance(1000);
+  await enrollStudent(server, fixture.schoolClass, 'Zoe');
+
+  const rows = await downloadRows(
+    fixture.teacher,
+    `/sessions/${id}/results.csv`,
+  );
+
+  expect(rows.at(-1)?.slice(0, 2)).toEqual(['Zoe', 'Joined later']);
 });
 
 it('exports a gradebook with an empty cell for an absence', async () => {

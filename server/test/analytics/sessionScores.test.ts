@@ -171,6 +171,20 @@ describe('questions launched one at a time', () => {
     expect(students[1]).toMatchObject({ possiblePoints: 1, scorePct: 100 });
   });
 
+  it('marks a student who joined after the session ended', async () => {
+    const fixture = await createClassOf(server, ['Ava']);
+    const session = await runSession(fixture, [[CORRECT]]);
+    server.clock.advance(1000);
+    await enrollStudent(server, fixture.schoolClass, 'Zoe');
+
+    const { students } = await getResults(fixture, session);
+
+    expect(students).toMatchObject([
+      { displayName: 'Ava', hasJoinedLater: false },
+      { displayName: 'Zoe', hasJoinedLater: true },
+    ]);
+  });
+
   it('leaves out a question launched after the student was removed', async () => {
     const { session, teacher, schoolClass, student } =
       await startTwoQuestions();

@@ -93,6 +93,9 @@ const studentResultSchema = sessionScoreSchema
   .extend({
     ...rosterFields,
     hasResponses: z.boolean(),
+    hasJoinedLater: z
+      .boolean()
+      .describe('Whether the student first joined after the session ended.'),
     unansweredQuestionIds: z
       .array(idSchema)
       .describe('The scored questions that earned 0 for lack of an answer.'),

@@ -1,8 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { indexBy } from '../../collections.ts';
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import { questionRuns, responses } from '../../db/schema/index.ts';
+import { enrollments, questionRuns, responses } from '../../db/schema/index.ts';
 import { countTiles, createTile } from '../responses/tiles.ts';
 import { getOwnSession, listQuestionRuns } from '../sessions/queries.ts';
 import { listSessionQuestions } from '../sessions/sessionQuestions.ts';
@@ -55,6 +55,23 @@ async function listQuestionResults(
   });
 }
 
+/** The students who first joined the class after the session ended. */
+async function listLaterStudentIds(
+  db: Database,
+  { classId, endedAt }: { classId: string; endedAt: Date | null },
+): Promise<string[]> {
+  if (endedAt === null) {
+    return [];
+  }
+  const rows = await db
+    .select({ studentId: enrollments.studentId })
+    .from(enrollments)
+    .where(
+      and(eq(enrollments.classId, classId), gt(enrollments.joinedAt, endedAt)),
+    );
+  return rows.map(row => row.studentId);
+}
+
 async function readSessionResults(
   tx: Database,
   teacherId: string,
@@ -62,6 +79,7 @@ async function readSessionResults(
 ): Promise<SessionResults> {
   const session = await getOwnSession(tx, teacherId, sessionId);
   const roster = await listRosterWithFlags(tx, session.classId);
+  const laterStudentIds = await listLaterStudentIds(tx, session);
   const questions = await listQuestionResults(
     tx,
     sessionId,
@@ -86,6 +104,7 @@ async function readSessionResults(
       ...student,
       ...(scoreByStudent.get(student.studentId) ?? EMPTY_SCORE),
       hasResponses: scoreByStudent.has(student.studentId),
+      hasJoinedLater: laterStudentIds.includes(student.studentId),
       unansweredQuestionIds: figures.unansweredResults
         .filter(result => result.studentId === student.studentId)
         .map(result => result.questionId),

@@ -38,8 +38,9 @@ export function ResultsBody({
   const tabs: Tab[] = isScored
     ? ['questions', 'students', 'standards']
     : ['questions', 'students'];
+  const eligibleCount = students.filter(item => !item.hasJoinedLater).length;
   const answeredPct =
-    students.length > 0 ? (100 * participantCount) / students.length : null;
+    eligibleCount > 0 ? (100 * participantCount) / eligibleCount : null;
 
   function openProfile(id: string) {
     setQuestionId(undefined);
@@ -74,7 +75,7 @@ export function ResultsBody({
         title={t(isScored ? 'results.classAverage' : 'results.participation')}
         caption={t('results.studentsAnswered', {
           participantCount,
-          count: students.length,
+          count: eligibleCount,
         })}
       />
       <LowestAccuracyCard results={results} onSelectStudent={openProfile} />

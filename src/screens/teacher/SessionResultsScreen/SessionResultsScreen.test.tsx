@@ -32,6 +32,18 @@ it('names the most common wrong answer', async () => {
   ).toBeOnTheScreen();
 });
 
+it('does not count a student who joined after the session', async () => {
+  const laterStudent = buildStudentResult({
+    studentId: 'student-2',
+    hasResponses: false,
+    hasJoinedLater: true,
+    scorePct: null,
+  });
+  await renderResults({ students: [buildStudentResult(), laterStudent] });
+
+  expect(await screen.findByText('1 of 1 student answered')).toBeOnTheScreen();
+});
+
 it('shows participation instead of an average for a poll', async () => {
   await renderResults({
     averagePct: null,

@@ -42,6 +42,17 @@ function getAnswerCells(
   ];
 }
 
+/** Null for a student who answered only unscored questions. */
+function describeMissingScore(
+  student: SessionResults['students'][number],
+  labels: CsvLabels,
+): Cell {
+  if (student.hasJoinedLater) {
+    return labels.joinedLater;
+  }
+  return student.hasResponses ? null : labels.noAnswers;
+}
+
 export async function exportSession(
   context: AppContext,
   teacherId: string,
@@ -64,7 +75,7 @@ export async function exportSession(
   const rows = results.students.map(student => [
     student.displayName,
     ...(student.scorePct === null
-      ? [student.hasResponses ? null : labels.noAnswers, null, null]
+      ? [describeMissingScore(student, labels), null, null]
       : [student.scorePct, student.earnedPoints, student.possiblePoints]),
     ...questions.flatMap(question => getAnswerCells(question, student, labels)),
   ]);
