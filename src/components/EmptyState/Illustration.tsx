@@ -14,10 +14,10 @@ export function Illustration({
   badgeIcon: BadgeIcon,
 }: IllustrationProps) {
   const { colors } = useTheme();
-  const { isShort } = useLayout();
+  const { isDense } = useLayout();
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.canvas, isShort && styles.small]}>
+    <View aria-hidden style={[styles.canvas, isDense && styles.small]}>
       <View style={[styles.slip, styles.backSlip]} />
       <View style={[styles.slip, styles.frontSlip]}>
         <Icon size={48} strokeWidth={1.6} color={colors.text} />
