@@ -1,13 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../../../theme';
+import { sizes, spacing } from '../../../../theme';
 import { getShortNames } from '../../../../utils/liveSession/shortNames';
 import type { SessionStudent } from '../../../../utils/liveSession/types';
 import type { PaneProps, QuestionView } from '../types';
 import { getGridLayout, TILE_GAP } from './gridLayout';
 import { StudentTile } from './StudentTile';
 import type { DisplayState } from './tileAppearance';
+
+/** As high as the notice that replaces the footer, so that no tile changes size. */
+const FOOTER_HEIGHT = sizes.touchTarget + 1.5 * TILE_GAP;
 
 function getUnansweredState(
   { outline, run }: QuestionView,
@@ -37,7 +40,8 @@ export function StudentGrid({
   const flaggedIds = new Set(flags.map(flag => flag.studentId));
   const { columnCount, tileHeight, isLarge } = getGridLayout({
     width: size.width - 2 * spacing.lg,
-    height: size.height - (header ? headerHeight : 0),
+    height:
+      size.height - (header ? headerHeight : 0) - (footer ? FOOTER_HEIGHT : 0),
     studentCount: students.length,
     fontScale,
   });

@@ -92,7 +92,7 @@ export function SessionPanes({ notice, ...paneProps }: SessionPanesProps) {
         names={[...studentPaneNames, ...(isWide ? [] : ANSWER_PANE_NAMES)]}
         selectedName={mainName}
         onSelect={setMainName}
-        footer={isDense ? insightBar : undefined}
+        footer={isDense && !notice ? insightBar : undefined}
         bottomBar={isDense ? notice : (notice ?? insightBar)}
       />
       {isWide && (
