@@ -37,7 +37,7 @@ test('session results', async ({ openDevice, t }) => {
   await page.getByText(t('analytics:reteach.title')).waitFor();
   await capture(page, 'results');
 
-  await pressButton(page, t('analytics:reteach.seeGroup'));
+  await pressButton(page, t('analytics:reteach.seeGroup_other'));
   await capture(page, 'results-group');
   await closeSheet(page);
 

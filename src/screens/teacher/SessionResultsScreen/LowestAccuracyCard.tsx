@@ -53,7 +53,7 @@ export function LowestAccuracyCard({
       <Row gap="sm" isWrapping style={styles.actions}>
         <Button
           size="small"
-          label={t('reteach.seeGroup')}
+          label={t('reteach.seeGroup', { count: values.count })}
           onPress={() => setIsGroupVisible(true)}
         />
         <FlagAllButton
