@@ -4,6 +4,7 @@ import type { Database } from '../../db/database.ts';
 import { assessments, questions, standards } from '../../db/schema/index.ts';
 import { formatCursor, isAfterCursor, toPage } from '../../http/cursor.ts';
 import { matchesWords } from '../../db/textSearch.ts';
+import { isInCatalog } from '../standards/access.ts';
 import { listStandardsById } from '../standards/queries.ts';
 import { matchesStandard } from '../standards/search.ts';
 import { selectAssessments } from './read.ts';
@@ -17,20 +18,19 @@ async function matchesAssessment(
   query: string,
   condition: SQL | undefined,
 ) {
-  // Without this restriction, every teacher's custom targets would be searched.
-  const usedStandardIds = db
-    .selectDistinct({ id: sql`unnest(${assessments.standardIds})` })
+  const ownerIds = db
+    .selectDistinct({ id: assessments.ownerId })
     .from(assessments)
     .where(condition);
+  // A tag is in the catalog or its owner's target, so other teachers' targets are not searched.
+  const isPossibleTag = or(
+    isInCatalog,
+    sql`${standards.ownerId} = any(array(${ownerIds}))`,
+  );
   const matchingStandards = await db
     .select({ id: standards.id })
     .from(standards)
-    .where(
-      and(
-        sql`${standards.id} = any(array(${usedStandardIds}))`,
-        matchesStandard(query),
-      ),
-    );
+    .where(and(isPossibleTag, matchesStandard(query)));
   const standardIds = matchingStandards.map(standard => standard.id);
   return or(
     matchesWords(assessments.searchText, query),

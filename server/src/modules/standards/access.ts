@@ -4,7 +4,7 @@ import { standards } from '../../db/schema/index.ts';
 import type { AuthenticatedUser } from '../../http/authentication.ts';
 import { selectAssessedStandardIds } from './usage.ts';
 
-const isInCatalog = ne(standards.framework, 'custom');
+export const isInCatalog = ne(standards.framework, 'custom');
 
 /**
  * The standards that a picker offers: the catalog, plus a teacher's own
