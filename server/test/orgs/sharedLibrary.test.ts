@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createAssessment, findStandard } from '../support/assessments.ts';
+import {
+  createAssessment,
+  createTarget,
+  findStandard,
+} from '../support/assessments.ts';
 import { createOrg, createOrgWithMember } from '../support/orgs.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -80,6 +84,20 @@ describe('GET /shared-assessments', () => {
 
     expect(await search('8g7')).toHaveLength(1);
     expect(await search('6rp2')).toHaveLength(0);
+  });
+
+  it("searches a colleague's custom targets", async () => {
+    const { admin, member, org } = await createOrgWithMember(server);
+    const target = await createTarget(admin, { description: 'Titration' });
+    await createAssessment(admin, {
+      shareScope: 'school',
+      shareOrgId: org.id,
+      questions: [{ standardIds: [target.id] }],
+    });
+
+    const response = await member.get('/shared-assessments?query=titration');
+
+    expect(response.body.items).toHaveLength(1);
   });
 
   it('lists each assessment once across pages', async () => {
