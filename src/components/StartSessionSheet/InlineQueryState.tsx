@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../store/connectionStore';
 import { Button } from '../Button';
 import { ErrorNotice } from '../Notice';
 import type { QueryStatus } from '../QueryState';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
 import { Column } from '../Stack';
+import { Text } from '../Text';
 
 interface InlineQueryStateProps<Data> {
   query: QueryStatus<Data>;
@@ -20,8 +22,12 @@ export function InlineQueryState<Data>({
   children,
 }: InlineQueryStateProps<Data>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   if (query.data !== undefined) {
     return children(query.data);
+  }
+  if (!isOnline) {
+    return <Text isSecondary>{t('offline.message')}</Text>;
   }
   return query.error ? (
     <Column gap="sm">

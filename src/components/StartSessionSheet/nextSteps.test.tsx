@@ -95,3 +95,15 @@ it('opens the class form for a teacher who has no class', async () => {
 
   expect(await screen.findByLabelText('Class name')).toBeOnTheScreen();
 });
+
+it('says that the assessments will load once the device is back online', async () => {
+  const { setOnline } = await renderTeacher();
+  await screen.findByText('Period 3 Math');
+  await setOnline(false);
+
+  await openSheetFromHome();
+
+  expect(
+    await screen.findByText(/as soon as you.re back online/),
+  ).toBeOnTheScreen();
+});

@@ -17,6 +17,15 @@ import { PresentedAnswer } from './PresentedAnswer';
 import { getPresentedRows } from './presentedRows';
 
 const LONG_PROMPT_LENGTH = 160;
+const PASSAGE_LENGTH = 400;
+
+/** A longer prompt is set smaller, so that more of it is projected without scrolling. */
+function getPromptVariant({ length }: string, isWide: boolean) {
+  if (length > PASSAGE_LENGTH) {
+    return isWide ? 'title' : 'bodyLarge';
+  }
+  return length > LONG_PROMPT_LENGTH && !isWide ? 'title' : 'display';
+}
 
 /** Key it by the run: each run starts with the distribution and the correct answer hidden. */
 export function PresentedQuestion({ view }: { view: QuestionView }) {
@@ -38,7 +47,7 @@ export function PresentedQuestion({ view }: { view: QuestionView }) {
     <>
       <Column gap="lg" style={styles.question}>
         <Text
-          variant={isLongPrompt && !isWide ? 'title' : 'display'}
+          variant={getPromptVariant(question.prompt, isWide)}
           role="heading"
           style={isWide && !isLongPrompt && styles.widePrompt}
         >
