@@ -47,7 +47,7 @@ export function buildStudentMastery(
   };
 }
 
-export function buildClassSession(overrides = {}): Schemas['ClassSession'] {
+export function buildClassSession(overrides = {}): Schemas['PastSession'] {
   return {
     id: 'session-1',
     assessmentId: 'assessment-1',

@@ -54,18 +54,20 @@ const endedSessionSchema = z.object({
 });
 
 const classSessionSchema = endedSessionSchema
+  .extend({ participantCount: z.int(), averagePct: percentageSchema })
+  .meta({ id: 'ClassSession' });
+
+const pastSessionSchema = classSessionSchema
   .extend({
     assessmentId: idSchema
       .nullable()
       .describe('Null for an ad hoc session or a deleted assessment.'),
-    participantCount: z.int(),
-    averagePct: percentageSchema,
   })
-  .meta({ id: 'ClassSession' });
+  .meta({ id: 'PastSession' });
 
 export const classSessionPageSchema = createPageSchema(
   'ClassSessionPage',
-  classSessionSchema,
+  pastSessionSchema,
 );
 
 const scoredSessionSchema = endedSessionSchema
